@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import {
+  calendarDateSchema,
+  createLineSchema,
+  createTextSchema,
+  mapEmptyToNull,
+  rejectEmpty,
+} from './fieldSchemas';
+import {
+  MAX_CASE_NAME_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from './limits';
+
+const nameSchema = createLineSchema(MAX_NAME_LENGTH);
+const noteSchema = mapEmptyToNull(createTextSchema(MAX_NOTE_LENGTH));
+
+export const caseSchema = v.object({
+  name: rejectEmpty(createLineSchema(MAX_CASE_NAME_LENGTH), 'caseNameRequired'),
+  partnerName: rejectEmpty(nameSchema, 'partnerNameRequired'),
+  personInCharge: rejectEmpty(nameSchema, 'personInChargeRequired'),
+  startDate: calendarDateSchema,
+  priceBasis: mapEmptyToNull(nameSchema),
+  memo: noteSchema,
+});
+
+export const EDITABLE_CASE_FIELDS = Object.keys(caseSchema.entries);
+
+export const endCaseSchema = v.object({ reason: noteSchema });
+
+/** Form values for a stored case, or for the known fields of a new one. */
+export function buildCaseFormValues(fields) {
+  return Object.fromEntries(
+    EDITABLE_CASE_FIELDS.map(field => [field, fields[field] ?? '']),
+  );
+}

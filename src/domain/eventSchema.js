@@ -1,0 +1,149 @@
+import * as v from 'valibot';
+import { listChangedFields } from './corrections';
+import { buildCorrectionFormValues } from './eventFormValues';
+import {
+  CONTACT_CHANNELS,
+  CONTENT_TYPES,
+  getValidSpeakers,
+} from './eventTypes';
+import {
+  amountSchema,
+  createTextSchema,
+  mapEmptyToNull,
+  rejectEmpty,
+} from './fieldSchemas';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_BODY_LENGTH,
+  MAX_NOTE_LENGTH,
+} from './limits';
+import { DAY_MS, truncateToMinute } from './time';
+import { findEntry } from './timeline';
+
+/**
+ * Validates the event form against the `entries` of its case. The output is
+ * `{ event, attachments }`, where `event` lacks only its identity and its
+ * recorded time.
+ */
+export function createEventSchema({ clock, entries }) {
+  return v.lazy(values => {
+    if (values.isCorrection) {
+      const target = findEntry(entries, values.correctsEventId);
+      return createCorrectionSchema(target, clock);
+    }
+    return v.pipe(
+      v.object(createContentSchemas(values.type, clock)),
+      v.transform(buildOriginalOutput),
+    );
+  });
+}
+
+function createContentSchemas(type, clock) {
+  const bodySchema = createTextSchema(MAX_BODY_LENGTH);
+  return {
+    type: v.picklist(CONTENT_TYPES, 'choiceRequired'),
+    speaker: v.picklist(getValidSpeakers(type), 'choiceRequired'),
+    occurredAt: v.pipe(
+      v.object(
+        {
+          epochMs: v.pipe(v.number(), v.transform(truncateToMinute)),
+          utcOffsetMinutes: v.number(),
+        },
+        'dateRequired',
+      ),
+      v.check(
+        ({ epochMs }) => epochMs <= clock.getCurrentTime() + DAY_MS,
+        'tooFarInFuture',
+      ),
+    ),
+    amount: amountSchema,
+    body:
+      type === 'offer'
+        ? rejectEmpty(bodySchema, 'offerBodyRequired')
+        : bodySchema,
+    contactChannel: v.nullable(v.picklist(CONTACT_CHANNELS, 'choiceRequired')),
+    attendees: mapEmptyToNull(createTextSchema(MAX_NOTE_LENGTH)),
+    attachments: v.pipe(
+      v.array(v.looseObject({ errorCode: v.nullable(v.string()) })),
+      v.maxLength(MAX_ATTACHMENT_COUNT, 'tooManyAttachments'),
+      v.everyItem(file => file.errorCode === null, 'attachmentNotCopied'),
+    ),
+  };
+}
+
+function createCorrectionSchema(target, clock) {
+  if (!target) {
+    return v.object({ correctsEventId: v.never('correctionTargetRequired') });
+  }
+  return v.pipe(
+    v.unknown(),
+    v.transform(values =>
+      values.isVoid ? buildVoidFormValues(values, target) : values,
+    ),
+    v.lazy(values =>
+      v.object({
+        correctionReason: rejectEmpty(
+          createTextSchema(MAX_NOTE_LENGTH),
+          'correctionReasonRequired',
+        ),
+        isVoid: v.boolean(),
+        supersededAttachmentIds: v.array(
+          v.picklist(target.attachments.map(attachment => attachment.id)),
+        ),
+        ...createContentSchemas(values.type, clock),
+      }),
+    ),
+    v.transform(fields => buildCorrectionOutput(fields, target)),
+    v.forward(
+      v.check(
+        ({ event, attachments }) =>
+          attachments.length > 0 ||
+          listChangedFields(target.effective, event).length > 0,
+        'correctionUnchanged',
+      ),
+      ['correctsEventId'],
+    ),
+  );
+}
+
+// Voiding hides the content inputs, so it must not save edits made in them.
+function buildVoidFormValues({ correctionReason, attachments }, target) {
+  return {
+    ...buildCorrectionFormValues(target),
+    correctionReason,
+    attachments,
+    isVoid: true,
+  };
+}
+
+function buildOriginalOutput(fields) {
+  const event = {
+    type: fields.type,
+    speaker: fields.speaker,
+    occurredAt: fields.occurredAt.epochMs,
+    utcOffsetMinutes: fields.occurredAt.utcOffsetMinutes,
+    amountYen: fields.amount,
+    body: fields.body,
+    contactChannel: fields.contactChannel,
+    attendees: fields.attendees,
+    correctsEventId: null,
+    correctedType: null,
+    correctionReason: null,
+    isVoid: false,
+    supersededAttachmentIds: [],
+  };
+  return { event, attachments: fields.attachments };
+}
+
+function buildCorrectionOutput(fields, target) {
+  const event = {
+    ...buildOriginalOutput(fields).event,
+    type: 'correction',
+    correctsEventId: target.original.id,
+    correctedType: fields.type,
+    correctionReason: fields.correctionReason,
+    isVoid: fields.isVoid,
+    supersededAttachmentIds: fields.supersededAttachmentIds,
+  };
+  return { event, attachments: fields.attachments };
+}

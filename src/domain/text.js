@@ -1,0 +1,28 @@
+const INVISIBLE_TEXT = /^[\s\u200B-\u200D\u2060]*$/;
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+/**
+ * Prepares typed or pasted text for storage. The SQLite driver truncates at
+ * U+0000 and cannot encode a lone surrogate. There is no Unicode
+ * normalization, because that rewrites kanji in names.
+ */
+export function sanitizeText(text) {
+  const sanitizedText = text
+    .replaceAll('\0', '')
+    .replace(LONE_SURROGATES, '\uFFFD')
+    .replace(/\r\n?/g, '\n')
+    .trim();
+  return INVISIBLE_TEXT.test(sanitizedText) ? '' : sanitizedText;
+}
+
+export function sanitizeLine(text) {
+  return sanitizeText(text).replace(/[\n\t]+/g, ' ');
+}
+
+export function isBlank(text) {
+  return sanitizeText(text) === '';
+}

@@ -1,0 +1,5 @@
+import { errors } from './errors';
+import { record } from './record';
+import { report } from './report';
+
+export const en = { errors, record, report };

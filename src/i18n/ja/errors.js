@@ -1,0 +1,45 @@
+export const errors = {
+  tooLong: '文字数が上限を超えています',
+  dateRequired: '日付を選択してください',
+  choiceRequired: 'いずれかを選択してください',
+  caseNameRequired: '案件名を入力してください',
+  partnerNameRequired: '取引先を入力してください',
+  personInChargeRequired: '自社担当者を入力してください',
+  tooFarInFuture: '現在から24時間より先の日時は選べません',
+  offerBodyRequired: '提示した内容を入力してください',
+  correctionTargetRequired: '訂正する記録を選択してください',
+  correctionReasonRequired: '訂正理由を入力してください',
+  correctionUnchanged: '元の記録と同じ内容です。訂正する項目を変更してください',
+  termRequired: '合意事項を1件以上入力してください',
+  tooManyTerms: '合意事項は100件までです',
+  itemNameRequired: '項目名を入力してください',
+  agreementInFuture: '合意日に未来の日付は選べません',
+  ourConfirmerRequired: '当社確認者を入力してください',
+  theirConfirmerRequired: '先方確認者を入力してください',
+
+  amountFraction:
+    '円単位で入力してください。1円未満の端数は、100個あたりの価格などにして記録できます',
+  amountNegative:
+    'マイナスは入力できません。増減額ではなく価格を入力してください',
+  amountGrouping: 'カンマの位置を確認してください（3桁ごと）',
+  amountTooLarge: '記録できるのは999,999,999,999円までです',
+  amountAmbiguous: '2通りに読める金額です。すべての桁を入力してください',
+  amountRange: '金額は1つだけ入力し、幅は文章で記録してください',
+  amountUnreadable: '金額だけを入力してください（例：48,500、120万）',
+
+  tooManyAttachments: '添付できるのは1つの記録につき20件までです',
+  attachmentNotCopied: '添付できなかったファイルを外してください',
+  fileTooLarge: 'ファイルが50 MBを超えています',
+  copyFailed: 'ファイルを読み込めませんでした。もう一度選択してください',
+  attachmentMissing:
+    '「{{name}}」が端末に見つかりません。いったん外して添付し直してください',
+  noViewer: 'この形式のファイルを開けるアプリが端末にありません',
+
+  invalidInput: '入力内容を確認して、もう一度お試しください',
+  actionBlocked: 'この案件の現在の状況では実行できません',
+  caseNotFound: 'この案件は見つかりません',
+  storageFull:
+    '端末の空き容量が不足しています。空きを作ってから、もう一度お試しください',
+  pdfTimeout: 'PDFの作成が時間内に終わりませんでした。もう一度お試しください',
+  unexpected: 'もう一度お試しください。端末からの報告：{{message}}',
+};

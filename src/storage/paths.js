@@ -1,0 +1,8 @@
+export const DATA_ROOT = 'data';
+export const CACHE_ROOT = 'cache';
+export const EXPORT_DIRECTORY = `${CACHE_ROOT}/exports`;
+
+// Relative to a generation's directory.
+export const DATABASE_FILE = 'oriai.db';
+export const ATTACHMENT_DIRECTORY = 'attachments';
+export const COMMIT_MARKER_FILE = 'committed';

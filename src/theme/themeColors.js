@@ -1,0 +1,58 @@
+const light = {
+  background: '#F6F7FB',
+  surface: '#FFFFFF',
+  surfaceVariant: '#EEF0F5',
+  border: '#DFE3EA',
+  textPrimary: '#15171D',
+  textBody: '#2A2D34',
+  textSecondary: '#626A78',
+  // For lines and focus rings. Its contrast is too low for text.
+  accent: '#F26A21',
+  primary: '#C9480A',
+  onPrimary: '#FFFFFF',
+  switchThumb: '#FFFFFF',
+  backdrop: '#0F1115',
+  surfaceShadow: 'rgba(31, 41, 55, 0.07)',
+  overlayShadow: 'rgba(31, 41, 55, 0.22)',
+  primaryShadow: 'rgba(201, 72, 10, 0.32)',
+  tones: {
+    orange: { text: '#B5400A', tint: '#FFF1E8' },
+    teal: { text: '#0B7173', tint: '#E2F4F4' },
+    slate: { text: '#525A68', tint: '#EEF0F5' },
+    blue: { text: '#1F54D6', tint: '#E8EFFF' },
+    violet: { text: '#5B3FD6', tint: '#EEEBFF' },
+    green: { text: '#0F7449', tint: '#E3F6EC' },
+    amber: { text: '#8A5A00', tint: '#FFF4DB' },
+    red: { text: '#BE2440', tint: '#FDECEF' },
+  },
+};
+
+const dark = {
+  background: '#0F1115',
+  surface: '#1A1D24',
+  surfaceVariant: '#252932',
+  border: '#30353F',
+  textPrimary: '#F2F3F6',
+  textBody: '#D9DCE3',
+  textSecondary: '#9BA3B2',
+  accent: '#FF8540',
+  primary: '#FF8540',
+  onPrimary: '#1A0D05',
+  switchThumb: '#F2F3F6',
+  backdrop: '#000000',
+  surfaceShadow: 'rgba(0, 0, 0, 0.2)',
+  overlayShadow: 'rgba(0, 0, 0, 0.6)',
+  primaryShadow: 'rgba(255, 133, 64, 0.24)',
+  tones: {
+    orange: { text: '#FF9A5E', tint: '#3A2214' },
+    teal: { text: '#5CD0D2', tint: '#123234' },
+    slate: { text: '#B4BBC8', tint: '#252932' },
+    blue: { text: '#8FB0FF', tint: '#172647' },
+    violet: { text: '#B7A6FF', tint: '#272048' },
+    green: { text: '#5FD69C', tint: '#12321F' },
+    amber: { text: '#F5C25E', tint: '#382B0E' },
+    red: { text: '#FF8FA3', tint: '#421821' },
+  },
+};
+
+export const themeColors = { light, dark };
