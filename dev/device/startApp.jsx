@@ -1,0 +1,57 @@
+import { App } from '../../App';
+import { createBrowserPlatform } from '../platform/createBrowserPlatform';
+import { deleteUrlParameter, getUrlParameter } from '../urlParameters';
+import { getFirstVisitDataSet, resetData } from './dataSets';
+import { DeviceScreen } from './DeviceScreen';
+import { PreviewNotice } from './PreviewNotice';
+import './device.css';
+
+/**
+ * Each tab holds the database in memory and would overwrite the other's
+ * commits, so only the newest tab runs the app.
+ */
+function claimStorage(onLost) {
+  const channel = new BroadcastChannel('oriai-preview');
+  channel.onmessage = onLost;
+  channel.postMessage('claim');
+}
+
+export async function startApp(root) {
+  const platform = createBrowserPlatform();
+  let hasStorage = true;
+  claimStorage(() => {
+    hasStorage = false;
+    root.render(
+      <PreviewNotice
+        title="Oriai is open in another tab"
+        message="Reload this page to continue here."
+      />,
+    );
+  });
+
+  try {
+    const dataSet =
+      getUrlParameter('data') ?? (await getFirstVisitDataSet(platform));
+    if (dataSet) {
+      root.render(<PreviewNotice title="Preparing data…" isBusy />);
+      await resetData(platform, dataSet);
+      deleteUrlParameter('data');
+    }
+  } catch (error) {
+    root.render(
+      <PreviewNotice title="The data didn’t load" message={error.message} />,
+    );
+    throw error;
+  }
+
+  if (hasStorage) {
+    // Assigned after the reset, so that a function replaced by a test affects
+    // only the app.
+    window.oriaiPlatform = platform;
+    root.render(
+      <DeviceScreen hasSystemBars={getUrlParameter('insets') === 'phone'}>
+        <App platform={platform} />
+      </DeviceScreen>,
+    );
+  }
+}
