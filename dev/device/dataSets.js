@@ -4,14 +4,25 @@ import { openDatabase } from '../platform/openDatabase';
 // Written last, outside the app's roots, so an interrupted reset is repeated.
 const RESET_MARKER_PATH = 'data-set';
 
-const POPULATE_FUNCTIONS = new Map([['empty', async () => {}]]);
+// The data modules load lazily, so that an ordinary start doesn't evaluate them.
+async function populateSample(platform, language) {
+  const { populateSampleData } =
+    await import('../sampleData/populateSampleData');
+  await populateSampleData(platform, language);
+}
+
+const POPULATE_FUNCTIONS = new Map([
+  ['empty', async () => {}],
+  ['sample', platform => populateSample(platform, 'en')],
+  ['sample-ja', platform => populateSample(platform, 'ja')],
+]);
 
 /** Returns the sample in the browser's language, or null after any reset. */
 export async function getFirstVisitDataSet(platform) {
   if (await platform.fileStore.hasPath(RESET_MARKER_PATH)) {
     return null;
   }
-  return 'empty';
+  return platform.getDeviceLocale().startsWith('ja') ? 'sample-ja' : 'sample';
 }
 
 export async function resetData(platform, dataSet) {
