@@ -1,9 +1,20 @@
-/**
- * @format
- */
-
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 
-AppRegistry.registerComponent(appName, () => App);
+import { App } from './App';
+import { name as appName } from './app.json';
+import { nativePlatform } from './src/native/nativePlatform';
+
+function PhoneRoot() {
+  return createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { platform: nativePlatform }),
+  );
+}
+
+AppRegistry.registerComponent(appName, () => PhoneRoot);

@@ -1,0 +1,5 @@
+import { registerNativeModule } from './nativeModules';
+
+export const fakeLocalize = registerNativeModule('RNLocalize', {
+  getLocales: () => [{ languageTag: 'en-US' }],
+});
