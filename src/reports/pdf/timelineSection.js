@@ -1,0 +1,161 @@
+import { markup } from './markup';
+import { renderEmptyMessage, renderRow, renderTable } from './tables';
+
+// A longer body, such as a pasted e-mail, gets the width of the page.
+const MAX_COLUMN_BODY_LENGTH = 300;
+
+export function renderTimeline({ rows, internal }, context) {
+  const { t, formatter } = context;
+  if (rows.length === 0) {
+    return renderEmptyMessage(t('report.empty.timeline'));
+  }
+  const renderDetails = internal ? renderInternalDetails : renderPartnerDetails;
+  const columns = [
+    {
+      heading: t('report.label.number'),
+      className: 'compact',
+      renderCell: row => row.number,
+    },
+    {
+      heading: t('report.label.dateTime'),
+      className: 'time',
+      renderCell: row =>
+        renderValue(row, 'occurredAt', formatter.formatOccurredAt(row)),
+    },
+    {
+      heading: t('report.label.typeAndSpeaker'),
+      className: 'speaker',
+      renderCell: row => renderTypeAndSpeaker(row, context),
+    },
+    {
+      heading: t('record.field.body'),
+      renderCell: row => renderDetails(row, context),
+    },
+    {
+      heading: t('record.field.amountYen'),
+      className: 'compact amount',
+      renderCell: row =>
+        renderValue(row, 'amountYen', context.renderAmount(row.amountYen)),
+    },
+  ];
+  return [
+    context.renderPriceBasis(),
+    renderTable(columns, rows, renderLongBodyRow),
+  ];
+}
+
+/** Strikes `content` through unless it is the effective value of `field`. */
+function renderValue(row, field, content) {
+  const isSuperseded = row.isVoid || row.supersededFields?.includes(field);
+  return isSuperseded ? markup`<s>${content}</s>` : content;
+}
+
+// A correction stores every value, but repeats only the text that it changed.
+function isTextPrinted(row, field) {
+  return row.correction
+    ? row.correction.changedFields.includes(field)
+    : Boolean(row[field]);
+}
+
+function hasLongBody(row) {
+  return row.body.length > MAX_COLUMN_BODY_LENGTH;
+}
+
+function renderLongBodyRow(row) {
+  if (!isTextPrinted(row, 'body') || !hasLongBody(row)) {
+    return null;
+  }
+  const body = renderValue(row, 'body', row.body);
+  return renderRow(
+    markup`<td class="continuation"></td><td class="continuation" colspan="4">${body}</td>`,
+  );
+}
+
+function renderTypeAndSpeaker(row, { t, translateTerm, getSpeakerName }) {
+  const type = renderValue(row, 'type', translateTerm(`type.${row.type}`));
+  const speaker = renderValue(row, 'speaker', getSpeakerName(row.speaker));
+  const heading = row.correction ? t('record.type.correction') : type;
+  return [
+    markup`<b>${heading}</b>`,
+    row.correction && isTextPrinted(row, 'type') && markup`<p>${type}</p>`,
+    isTextPrinted(row, 'speaker') && markup`<p class="muted">${speaker}</p>`,
+  ];
+}
+
+function renderPartnerDetails(row, context) {
+  return [
+    renderContent(row, context),
+    row.isCorrected &&
+      markup`<p><span class="badge">${context.t('record.corrected')}</span></p>`,
+  ];
+}
+
+function renderInternalDetails(row, context) {
+  const { t, formatter, formatLabelledText } = context;
+  const recordedTime = formatLabelledText(
+    t('record.field.recordedAt'),
+    formatter.formatCreatedAt(row),
+  );
+  return [
+    row.correction
+      ? renderCorrectionHeading(row, t)
+      : renderCorrectedHeading(row, t),
+    renderContent(row, context),
+    row.correction &&
+      markup`<p>${formatLabelledText(t('report.label.reason'), row.correction.reason)}</p>`,
+    markup`<p class="note">${recordedTime}</p>`,
+  ];
+}
+
+function renderCorrectedHeading(row, t) {
+  if (row.number === row.effectiveNumber) {
+    return null;
+  }
+  return renderHeading(
+    t('report.correctedBy', { number: row.effectiveNumber }),
+    row.isVoid && t('record.void'),
+  );
+}
+
+function renderCorrectionHeading(row, t) {
+  const latestLabel = t(row.isVoid ? 'record.void' : 'record.effective');
+  return renderHeading(
+    t('report.corrects', { number: row.correction.originalNumber }),
+    row.number === row.effectiveNumber ? latestLabel : t('record.superseded'),
+  );
+}
+
+function renderHeading(text, badgeLabel) {
+  const badge = badgeLabel && markup` <span class="badge">${badgeLabel}</span>`;
+  return markup`<p><b class="correction">${text}</b>${badge}</p>`;
+}
+
+function renderContent(row, { t, formatter, formatLabelledText }) {
+  const body =
+    isTextPrinted(row, 'body') &&
+    !hasLongBody(row) &&
+    renderValue(row, 'body', formatter.formatEventField(row, 'body'));
+  const notes = ['contactChannel', 'attendees']
+    .filter(field => isTextPrinted(row, field))
+    .map(field => {
+      const text = formatLabelledText(
+        t(`record.field.${field}`),
+        formatter.formatEventField(row, field),
+      );
+      return renderValue(row, field, text);
+    });
+  if (row.attachments.length > 0) {
+    notes.push([
+      formatLabelledText(t('record.field.attachments'), ''),
+      row.attachments.map(renderAttachmentReference),
+    ]);
+  }
+  return [
+    body && markup`<p>${body}</p>`,
+    notes.map(note => markup`<p class="note">${note}</p>`),
+  ];
+}
+
+function renderAttachmentReference({ reference, isSuperseded }) {
+  return isSuperseded ? markup`<s>[${reference}]</s> ` : `[${reference}] `;
+}
