@@ -1,36 +1,76 @@
 import { filterUnreferencedPaths } from '../storage/attachmentRepository';
+import { runWithDirectoryLock } from '../storage/directoryLock';
+import {
+  deleteObsoleteGenerations,
+  deleteUncommittedGenerations,
+} from '../storage/generations';
+import { assertIntegrity } from '../storage/integrity';
 import { ATTACHMENT_DIRECTORY, CACHE_ROOT } from '../storage/paths';
 
+// The first screen's queries wait for at most one batch.
+const PATH_BATCH_SIZE = 200;
+
 /**
- * Deletes the exports of earlier runs. The receiver of a shared file can read
- * it late, so this waits for the next launch.
+ * For `catch` after a clean-up. The caller's own result stands, and the next
+ * launch deletes what is left.
+ */
+export function ignoreCleanUpError() {}
+
+/**
+ * Deletes the exports and archives of earlier runs. The receiver of a shared
+ * file can read it late, so this waits for the next launch.
  */
 export function clearCache(platform) {
-  return platform.fileStore.deletePath(CACHE_ROOT);
+  return runWithDirectoryLock(platform, () =>
+    platform.fileStore.deletePath(CACHE_ROOT),
+  ).catch(ignoreCleanUpError);
 }
 
-/** Deletes the attachment files that earlier runs left unreferenced. */
-export async function cleanUpFiles(dataStore) {
+/** Deletes the generations and attachment files that nothing refers to. */
+export function cleanUpFiles(dataStore) {
+  const { platform } = dataStore;
+  return runWithDirectoryLock(platform, async ({ pendingRestoreId }) => {
+    if (pendingRestoreId === null) {
+      await deleteUncommittedGenerations(platform.fileStore);
+    }
+    await deleteObsoleteGenerations(platform.fileStore);
+    await deleteOrphanedAttachments(dataStore);
+  }).catch(ignoreCleanUpError);
+}
+
+/** Deletes those of `localPaths` that no row and no draft refers to. */
+export function deleteUnreferencedFiles(dataStore, localPaths) {
+  return findUnreferencedPaths(dataStore, localPaths)
+    .then(unreferencedPaths => deleteFiles(dataStore, unreferencedPaths))
+    .catch(ignoreCleanUpError);
+}
+
+async function deleteOrphanedAttachments(dataStore) {
   const files = await dataStore.platform.fileStore.listDirectory(
     `${dataStore.directory}/${ATTACHMENT_DIRECTORY}`,
   );
   const localPaths = files
     .map(file => `${ATTACHMENT_DIRECTORY}/${file.name}`)
     .filter(localPath => !dataStore.importedPaths.has(localPath));
-  await deleteUnreferencedFiles(dataStore, localPaths);
+  const orphanedPaths = await findUnreferencedPaths(dataStore, localPaths);
+  if (orphanedPaths.length > 0) {
+    // A corrupt index misses rows without raising an error.
+    await assertIntegrity(dataStore.database, 'attachments');
+    await deleteFiles(dataStore, orphanedPaths);
+  }
 }
 
-/** Deletes those of `localPaths` that no row and no draft refers to. */
-export async function deleteUnreferencedFiles(dataStore, localPaths) {
-  if (localPaths.length === 0) {
-    return;
+async function findUnreferencedPaths({ database }, localPaths) {
+  const unreferencedPaths = [];
+  for (let start = 0; start < localPaths.length; start += PATH_BATCH_SIZE) {
+    const batch = localPaths.slice(start, start + PATH_BATCH_SIZE);
+    unreferencedPaths.push(...(await filterUnreferencedPaths(database, batch)));
   }
-  const { database, directory, platform } = dataStore;
-  try {
-    for (const path of await filterUnreferencedPaths(database, localPaths)) {
-      await platform.fileStore.deletePath(`${directory}/${path}`);
-    }
-  } catch {
-    // The caller's own work is complete, and the next launch deletes the rest.
+  return unreferencedPaths;
+}
+
+async function deleteFiles({ directory, platform }, localPaths) {
+  for (const localPath of localPaths) {
+    await platform.fileStore.deletePath(`${directory}/${localPath}`);
   }
 }

@@ -1,6 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { AppError } from '../domain/AppError';
 
+// The phone's driver reports SQLite's message and no result code.
+const STORAGE_FULL_MESSAGE = /database or disk is full/;
+const CORRUPTION_MESSAGE =
+  /disk image is malformed|file is not a database|malformed database schema/;
+const NO_TRANSACTION_MESSAGE = /no transaction is active/;
+
 /**
  * Serializes all use of one `connection`, so that a read never sees half of a
  * transaction. Repositories take an executor, which is anything with
@@ -9,37 +15,73 @@ import { AppError } from '../domain/AppError';
  */
 export function createDatabase(connection) {
   const mutex = new Mutex();
-  const runExclusive = callback =>
-    mutex.runExclusive(callback).catch(rethrowSqliteError);
+  let isRollbackPending = false;
+  let isClosed = false;
+
+  function runExclusive(callback) {
+    return mutex
+      .runExclusive(async () => {
+        if (isClosed) {
+          throw new Error('the database is closed');
+        }
+        // Until ROLLBACK succeeds, the connection sees the failed write's rows.
+        if (isRollbackPending) {
+          await rollBackTransaction();
+        }
+        return callback();
+      })
+      .catch(rethrowSqliteError);
+  }
+
+  async function runTransaction(callback) {
+    try {
+      await connection.execute('BEGIN IMMEDIATE');
+      const result = await callback(connection);
+      await connection.execute('COMMIT');
+      return result;
+    } catch (error) {
+      // An error from ROLLBACK must not replace the cause.
+      await rollBackTransaction().catch(() => {});
+      throw error;
+    }
+  }
+
+  async function rollBackTransaction() {
+    isRollbackPending = true;
+    try {
+      await connection.execute('ROLLBACK');
+    } catch (error) {
+      // SQLite rolls back by itself on a full disk.
+      if (!NO_TRANSACTION_MESSAGE.test(error.message)) {
+        throw error;
+      }
+    }
+    isRollbackPending = false;
+  }
+
+  async function closeConnection() {
+    if (!isClosed) {
+      isClosed = true;
+      await connection.close();
+    }
+  }
 
   return {
     execute: (sql, parameters) =>
       runExclusive(() => connection.execute(sql, parameters)),
     runRead: callback => runExclusive(() => callback(connection)),
-    runTransaction: callback =>
-      runExclusive(() => runTransaction(connection, callback)),
+    runTransaction: callback => runExclusive(() => runTransaction(callback)),
     createSnapshot: path => runExclusive(() => connection.createSnapshot(path)),
-    close: () => runExclusive(() => connection.close()),
+    close: () => mutex.runExclusive(closeConnection),
   };
 }
 
-async function runTransaction(connection, callback) {
-  try {
-    await connection.execute('BEGIN IMMEDIATE');
-    const result = await callback(connection);
-    await connection.execute('COMMIT');
-    return result;
-  } catch (error) {
-    // SQLite rolls back by itself on a full disk. ROLLBACK then fails, and its
-    // error must not replace the cause.
-    await connection.execute('ROLLBACK').catch(() => {});
-    throw error;
-  }
-}
-
 function rethrowSqliteError(error) {
-  if (error.message.includes('database or disk is full')) {
+  if (STORAGE_FULL_MESSAGE.test(error.message)) {
     throw new AppError('storageFull', error.message, { cause: error });
+  }
+  if (CORRUPTION_MESSAGE.test(error.message)) {
+    throw new AppError('unreadableDatabase', error.message, { cause: error });
   }
   throw error;
 }
