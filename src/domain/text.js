@@ -1,5 +1,7 @@
 const INVISIBLE_TEXT = /^[\s\u200B-\u200D\u2060]*$/;
-const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+// No `u` flag: Babel rewrites it to a pattern that also consumes the character
+// before a lone surrogate.
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
 export function countCodePoints(text) {
   return Array.from(text).length;
@@ -13,7 +15,7 @@ export function countCodePoints(text) {
 export function sanitizeText(text) {
   const sanitizedText = text
     .replaceAll('\0', '')
-    .replace(LONE_SURROGATES, '\uFFFD')
+    .replace(SURROGATES, (_match, pair) => pair ?? '\uFFFD')
     .replace(/\r\n?/g, '\n')
     .trim();
   return INVISIBLE_TEXT.test(sanitizedText) ? '' : sanitizedText;
