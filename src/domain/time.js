@@ -53,10 +53,14 @@ export function setWallClock(instant, changes, clock) {
   const { date, time } = { ...getWallClock(instant), ...changes };
   const wallClockMs = moment.utc(`${date}T${time}`).valueOf();
   const getEpochMs = offsetMinutes => wallClockMs - offsetMinutes * MINUTE_MS;
-  const isInDeviceZone =
-    clock.getUtcOffsetMinutes(instant.epochMs) === instant.utcOffsetMinutes;
-  const utcOffsetMinutes = isInDeviceZone
-    ? clock.getUtcOffsetMinutes(getEpochMs(instant.utcOffsetMinutes))
-    : instant.utcOffsetMinutes;
-  return { epochMs: getEpochMs(utcOffsetMinutes), utcOffsetMinutes };
+  const { utcOffsetMinutes } = instant;
+  if (clock.getUtcOffsetMinutes(instant.epochMs) !== utcOffsetMinutes) {
+    return { epochMs: getEpochMs(utcOffsetMinutes), utcOffsetMinutes };
+  }
+  // The two offsets differ only for a time that daylight saving skips. The
+  // smaller one moves such a time forward, as the system clock does.
+  const firstOffset = clock.getUtcOffsetMinutes(getEpochMs(utcOffsetMinutes));
+  const secondOffset = clock.getUtcOffsetMinutes(getEpochMs(firstOffset));
+  const epochMs = getEpochMs(Math.min(firstOffset, secondOffset));
+  return { epochMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(epochMs) };
 }
