@@ -20,6 +20,17 @@ import {
 import { DAY_MS, truncateToMinute } from './time';
 import { findEntry } from './timeline';
 
+const correctionReasonSchema = rejectEmpty(
+  createTextSchema(MAX_NOTE_LENGTH),
+  'correctionReasonRequired',
+);
+
+const attachmentsSchema = v.pipe(
+  v.array(v.looseObject({ errorCode: v.nullable(v.string()) })),
+  v.maxLength(MAX_ATTACHMENT_COUNT, 'tooManyAttachments'),
+  v.everyItem(file => file.errorCode === null, 'attachmentNotCopied'),
+);
+
 /**
  * Validates the event form against the `entries` of its case. The output is
  * `{ event, attachments }`, where `event` lacks only its identity and its
@@ -27,13 +38,25 @@ import { findEntry } from './timeline';
  */
 export function createEventSchema({ clock, entries }) {
   return v.lazy(values => {
-    if (values.isCorrection) {
-      const target = findEntry(entries, values.correctsEventId);
-      return createCorrectionSchema(target, clock);
+    if (!values.isCorrection) {
+      return v.pipe(
+        v.object(createContentSchemas(values.type, clock)),
+        v.transform(buildOriginalOutput),
+      );
+    }
+    const target = findEntry(entries, values.correctsEventId);
+    if (!target) {
+      return v.object({ correctsEventId: v.never('correctionTargetRequired') });
     }
     return v.pipe(
-      v.object(createContentSchemas(values.type, clock)),
-      v.transform(buildOriginalOutput),
+      values.isVoid
+        ? createVoidSchema(target)
+        : createReplacementSchema(target, values.type, clock),
+      v.transform(fields => buildCorrectionOutput(fields, target)),
+      v.forward(
+        v.check(output => hasChanges(output, target), 'correctionUnchanged'),
+        ['correctsEventId'],
+      ),
     );
   });
 }
@@ -63,57 +86,45 @@ function createContentSchemas(type, clock) {
         : bodySchema,
     contactChannel: v.nullable(v.picklist(CONTACT_CHANNELS, 'choiceRequired')),
     attendees: mapEmptyToNull(createTextSchema(MAX_NOTE_LENGTH)),
-    attachments: v.pipe(
-      v.array(v.looseObject({ errorCode: v.nullable(v.string()) })),
-      v.maxLength(MAX_ATTACHMENT_COUNT, 'tooManyAttachments'),
-      v.everyItem(file => file.errorCode === null, 'attachmentNotCopied'),
-    ),
+    attachments: attachmentsSchema,
   };
 }
 
-function createCorrectionSchema(target, clock) {
-  if (!target) {
-    return v.object({ correctsEventId: v.never('correctionTargetRequired') });
-  }
+function createReplacementSchema(target, type, clock) {
+  const attachmentIds = target.attachments.map(attachment => attachment.id);
+  return v.object({
+    correctionReason: correctionReasonSchema,
+    isVoid: v.literal(false),
+    supersededAttachmentIds: v.array(
+      v.picklist(attachmentIds, 'choiceRequired'),
+    ),
+    ...createContentSchemas(type, clock),
+  });
+}
+
+// Voiding hides the content inputs, so it keeps the effective content and does
+// not validate it again.
+function createVoidSchema(target) {
   return v.pipe(
-    v.unknown(),
-    v.transform(values =>
-      values.isVoid ? buildVoidFormValues(values, target) : values,
-    ),
-    v.lazy(values =>
-      v.object({
-        correctionReason: rejectEmpty(
-          createTextSchema(MAX_NOTE_LENGTH),
-          'correctionReasonRequired',
-        ),
-        isVoid: v.boolean(),
-        supersededAttachmentIds: v.array(
-          v.picklist(target.attachments.map(attachment => attachment.id)),
-        ),
-        ...createContentSchemas(values.type, clock),
-      }),
-    ),
-    v.transform(fields => buildCorrectionOutput(fields, target)),
-    v.forward(
-      v.check(
-        ({ event, attachments }) =>
-          attachments.length > 0 ||
-          listChangedFields(target.effective, event).length > 0,
-        'correctionUnchanged',
-      ),
-      ['correctsEventId'],
-    ),
+    v.object({
+      correctionReason: correctionReasonSchema,
+      isVoid: v.literal(true),
+      attachments: attachmentsSchema,
+    }),
+    v.transform(fields => ({
+      ...buildCorrectionFormValues(target),
+      amount: target.effective.amountYen,
+      attendees: target.effective.attendees,
+      ...fields,
+    })),
   );
 }
 
-// Voiding hides the content inputs, so it must not save edits made in them.
-function buildVoidFormValues({ correctionReason, attachments }, target) {
-  return {
-    ...buildCorrectionFormValues(target),
-    correctionReason,
-    attachments,
-    isVoid: true,
-  };
+function hasChanges({ event, attachments }, target) {
+  return (
+    attachments.length > 0 ||
+    listChangedFields(target.effective, event).length > 0
+  );
 }
 
 function buildOriginalOutput(fields) {
