@@ -1,3 +1,5 @@
+import { isTerminalStatus } from '../domain/caseStatus';
+import { getCase } from '../storage/caseRepository';
 import {
   deleteDraft,
   getDrafts,
@@ -5,12 +7,18 @@ import {
 } from '../storage/draftRepository';
 import { deleteUnreferencedFiles } from './cleanUpFiles';
 
-/** Stores form `values` as typed, without validation. */
+/**
+ * Stores form `values` as typed, without validation. An autosave that arrives
+ * after the case became terminal stores nothing, as nothing could commit it.
+ */
 export function saveDraft(dataStore, { caseId, kind, values }) {
   const updatedAt = dataStore.platform.clock.getCurrentTime();
-  return writeDraft(dataStore, { caseId, kind }, transaction =>
-    replaceDraft(transaction, { caseId, kind, values, updatedAt }),
-  );
+  return writeDraft(dataStore, { caseId, kind }, async transaction => {
+    const { status } = await getCase(transaction, caseId);
+    if (!isTerminalStatus(status)) {
+      await replaceDraft(transaction, { caseId, kind, values, updatedAt });
+    }
+  });
 }
 
 export function discardDraft(dataStore, { caseId, kind }) {
