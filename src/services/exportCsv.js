@@ -2,10 +2,10 @@ import { formatFileTimestamp, getCurrentInstant } from '../domain/time';
 import { listTimelineRows } from '../domain/timeline';
 import { buildCsvColumns } from '../reports/csv/csvColumns';
 import { openCsvWriter } from '../reports/csv/csvWriter';
-import { writeExportFile } from '../reports/writeExportFile';
 import { findAgreement } from '../storage/agreementRepository';
 import { countCases, listExportCases } from '../storage/caseExportRepository';
 import { listEntries } from '../storage/eventRepository';
+import { writeExportFile } from './writeExportFile';
 
 const ITEM_READER_BY_TABLE = {
   cases: (reader, caseRow) => [{ caseRow }],

@@ -3,9 +3,9 @@ import { buildReport } from '../reports/pdf/buildReport';
 import { PAGE_MARGINS } from '../reports/pdf/pageStyle';
 import { renderReportHtml } from '../reports/pdf/renderReportHtml';
 import { stampPdf } from '../reports/pdf/stampPdf';
-import { writeExportFile } from '../reports/writeExportFile';
 import { getCaseDetail } from '../storage/caseDetailRepository';
 import { getSettings } from '../storage/settingsRepository';
+import { writeExportFile } from './writeExportFile';
 
 /**
  * Writes the record of case `caseId` for an `audience` of `internal` or

@@ -54,6 +54,7 @@ export const report = {
   labelSeparator: ': ',
   correctedBy: 'Corrected by No. {{number}}',
   corrects: 'Corrects No. {{number}}',
+  correctedAgain: 'Superseded',
   csv: {
     classification: 'Classification',
     internalRecord: 'Internal record',
@@ -62,6 +63,7 @@ export const report = {
     lastSpeaker: 'Spoke last',
     eventNumber: 'Event No.',
     validity: 'Validity',
+    supersededEvent: 'Superseded',
     occurredOffset: 'Time zone',
     recordedOffset: 'Recorded time zone',
     correctedNumber: 'Corrects No.',

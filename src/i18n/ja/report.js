@@ -53,6 +53,7 @@ export const report = {
   labelSeparator: '：',
   correctedBy: 'No. {{number}} で訂正',
   corrects: 'No. {{number}} の訂正',
+  correctedAgain: '再訂正あり',
   csv: {
     classification: '取扱区分',
     internalRecord: '社内用',
@@ -61,6 +62,7 @@ export const report = {
     lastSpeaker: '最後の発言者',
     eventNumber: '記録No.',
     validity: '有効区分',
+    supersededEvent: '訂正前',
     occurredOffset: 'タイムゾーン',
     recordedOffset: '記録時のタイムゾーン',
     correctedNumber: '訂正対象No.',

@@ -147,7 +147,7 @@ function getValidity({ event, entry }) {
   if (entry.isVoid) {
     return 'void';
   }
-  return event === entry.effective ? 'effective' : 'superseded';
+  return event === entry.effective ? 'effective' : 'supersededEvent';
 }
 
 function joinAttachmentNames({ event, entry }, { isSuperseded }) {

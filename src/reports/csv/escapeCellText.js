@@ -8,8 +8,8 @@ const MONTH =
 const CONVERTED_TEXT_PATTERNS = [
   // A formula, also behind invisible characters and over several lines.
   '[\\s\\u200B-\\u200F\\u2060]*[=+\\-@＝＋－−＠]',
-  // 0012, 1-2, 10:30, 5%, (100), 4901234567890123, 12E3, 9 AM
-  `${NUMERIC}+(?:[eｅ]${NUMERIC}+|[ap]m)?$`,
+  // 0012, 1-2, 10:30, 5%, (100), 4901234567890123, 12E3, 10 A (a time)
+  `${NUMERIC}+(?:[eｅ]${NUMERIC}+|[ap]m| [ap])?$`,
   // MAR-1, 1 May 2026
   `(?:${MONTH})${NUMERIC}+$|${NUMERIC}+(?:${MONTH})${NUMERIC}*$`,
   // R8.4.1

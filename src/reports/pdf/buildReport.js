@@ -82,7 +82,7 @@ function selectInternalContent(caseDetail) {
       entries.map(({ original }) => [original.id, original.seq]),
     ),
     internal: {
-      // It tells how long we prepared before the first offer.
+      // `startDate` reveals the time spent before the first exchange.
       startDate: caseRecord.startDate,
       memo: caseRecord.memo,
       terminalReason: caseRecord.terminalReason,
@@ -106,6 +106,7 @@ function buildInternalRows(entry) {
     createdUtcOffsetMinutes: event.createdUtcOffsetMinutes,
     isVoid: entry.isVoid,
     effectiveNumber: entry.effective.seq,
+    effectiveAmountYen: entry.effective.amountYen,
     supersededFields: listChangedFields(event, entry.effective),
     correction:
       index === 0
@@ -113,6 +114,7 @@ function buildInternalRows(entry) {
         : {
             originalNumber: entry.original.seq,
             reason: event.correctionReason,
+            isVoid: event.isVoid,
             changedFields: listChangedFields(events[index - 1], event),
           },
   }));

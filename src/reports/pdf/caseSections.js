@@ -1,5 +1,5 @@
+import { renderPropertyTable, renderTable } from './elements';
 import { markup } from './markup';
-import { renderPropertyTable, renderTable } from './tables';
 
 export function renderSummary(report, context) {
   const { t, formatter, renderAmount } = context;

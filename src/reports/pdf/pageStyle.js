@@ -58,22 +58,29 @@ export const STYLESHEET = `
   }
   td { white-space: pre-wrap; tab-size: 4; }
   tbody th, td { border-top: 0.75pt solid ${PRINT_COLORS.border}; }
-  td.continuation { padding-top: 0; border-top: 0; }
+  .chained td { border-top-style: dashed; }
+  .continuation { break-before: avoid; }
+  .continuation td { padding-top: 0; border-top: 0; }
   .properties { table-layout: fixed; }
   .properties tr:first-child > * { border-top: 0; }
 
   .label { width: 18%; }
   .compact { width: 14pt; white-space: nowrap; }
   .amount { text-align: right; font-variant-numeric: tabular-nums; }
-  .change { padding-left: 24pt; }
-  .time { width: 84pt; }
-  .time:lang(ja) { width: 96pt; }
-  .speaker { width: 92pt; }
+  .spaced { padding-right: 22pt; }
+  .time { width: 86pt; }
+  .time:lang(ja) { width: 100pt; }
+  .speaker { width: 86pt; }
+  .speaker:lang(ja) { width: 56pt; }
+  .company { width: 106pt; }
   .comparison { width: 29%; }
 
-  s, .muted, .note, .caption, .empty { color: ${PRINT_COLORS.textSecondary}; }
+  s, .muted, .speaker-name, .note, .caption, .empty {
+    color: ${PRINT_COLORS.textSecondary};
+  }
+  .speaker-name { font-size: 8pt; }
   .note, .caption { font-size: 7.5pt; }
-  .caption { margin-bottom: 3pt; text-align: right; }
+  .caption { padding: 0 6pt 3pt; text-align: right; }
   .empty { padding: 4pt 6pt; }
   td p + p { margin-top: 1.5pt; }
   .correction { color: ${PRINT_COLORS.tones.amber.text}; }
@@ -84,6 +91,9 @@ export const STYLESHEET = `
     border-radius: 3pt;
     color: ${PRINT_COLORS.tones.slate.text};
     font-size: 7pt;
+    line-height: 1.35;
+    vertical-align: 0.75pt;
     white-space: nowrap;
   }
+  .badge.effective { color: ${PRINT_COLORS.tones.green.text}; }
 `;

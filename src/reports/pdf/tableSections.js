@@ -1,5 +1,5 @@
+import { renderBadge, renderEmptyMessage, renderTable } from './elements';
 import { markup } from './markup';
-import { renderEmptyMessage, renderTable } from './tables';
 
 const NOT_APPLICABLE = markup`<span class="muted">–</span>`;
 const SYMBOL_BY_SIGN = { '-1': '−', 0: '±', 1: '+' };
@@ -27,12 +27,12 @@ export function renderTrend({ trend }, context) {
     },
     {
       heading: t('record.field.amountYen'),
-      className: 'compact amount',
+      className: 'compact amount spaced',
       renderCell: point => formatter.formatYen(point.amountYen),
     },
     {
       heading: t('report.label.amountChange'),
-      className: 'compact amount change',
+      className: 'compact amount',
       renderCell: ({ changeYen }) =>
         changeYen === null
           ? NOT_APPLICABLE
@@ -85,12 +85,12 @@ export function renderAttachmentIndex({ rows }, { t, formatter }) {
     },
     {
       heading: t('report.label.fileType'),
-      className: 'compact',
+      className: 'compact spaced',
       renderCell: formatter.formatFileType,
     },
     {
       heading: t('report.label.event'),
-      className: 'compact',
+      className: 'compact spaced',
       renderCell: ({ row }) => t('record.eventNumber', { seq: row.number }),
     },
     {
@@ -108,5 +108,5 @@ function renderAttachmentName({ originalName, isSuperseded, row }, t) {
     return originalName;
   }
   const label = t(isSuperseded ? 'record.superseded' : 'record.void');
-  return markup`<s>${originalName}</s> <span class="badge">${label}</span>`;
+  return markup`<s>${originalName}</s> ${renderBadge(label)}`;
 }

@@ -1,5 +1,10 @@
+import {
+  renderBadge,
+  renderEmptyMessage,
+  renderRow,
+  renderTable,
+} from './elements';
 import { markup } from './markup';
-import { renderEmptyMessage, renderRow, renderTable } from './tables';
 
 // A longer body, such as a pasted e-mail, gets the width of the page.
 const MAX_COLUMN_BODY_LENGTH = 300;
@@ -24,7 +29,7 @@ export function renderTimeline({ rows, internal }, context) {
     },
     {
       heading: t('report.label.typeAndSpeaker'),
-      className: 'speaker',
+      className: internal ? 'speaker' : 'company',
       renderCell: row => renderTypeAndSpeaker(row, context),
     },
     {
@@ -34,13 +39,15 @@ export function renderTimeline({ rows, internal }, context) {
     {
       heading: t('record.field.amountYen'),
       className: 'compact amount',
-      renderCell: row =>
-        renderValue(row, 'amountYen', context.renderAmount(row.amountYen)),
+      renderCell: row => renderAmounts(row, context),
     },
   ];
   return [
     context.renderPriceBasis(),
-    renderTable(columns, rows, renderLongBodyRow),
+    renderTable(columns, rows, {
+      getRowClass: row => row.correction && 'chained',
+      renderExtraRow: renderLongBodyRow,
+    }),
   ];
 }
 
@@ -67,7 +74,8 @@ function renderLongBodyRow(row) {
   }
   const body = renderValue(row, 'body', row.body);
   return renderRow(
-    markup`<td class="continuation"></td><td class="continuation" colspan="4">${body}</td>`,
+    markup`<td></td><td colspan="4">${body}</td>`,
+    'continuation',
   );
 }
 
@@ -78,7 +86,21 @@ function renderTypeAndSpeaker(row, { t, translateTerm, getSpeakerName }) {
   return [
     markup`<b>${heading}</b>`,
     row.correction && isTextPrinted(row, 'type') && markup`<p>${type}</p>`,
-    isTextPrinted(row, 'speaker') && markup`<p class="muted">${speaker}</p>`,
+    isTextPrinted(row, 'speaker') &&
+      markup`<p class="speaker-name">${speaker}</p>`,
+  ];
+}
+
+// The trend lists a corrected amount under the number of the original.
+function renderAmounts(row, { renderAmount }) {
+  const hasCorrectedAmount =
+    !row.correction &&
+    !row.isVoid &&
+    row.supersededFields?.includes('amountYen');
+  return [
+    renderValue(row, 'amountYen', renderAmount(row.amountYen)),
+    hasCorrectedAmount &&
+      markup`<p>${renderAmount(row.effectiveAmountYen)}</p>`,
   ];
 }
 
@@ -86,7 +108,7 @@ function renderPartnerDetails(row, context) {
   return [
     renderContent(row, context),
     row.isCorrected &&
-      markup`<p><span class="badge">${context.t('record.corrected')}</span></p>`,
+      markup`<p>${renderBadge(context.t('record.corrected'))}</p>`,
   ];
 }
 
@@ -113,21 +135,22 @@ function renderCorrectedHeading(row, t) {
   }
   return renderHeading(
     t('report.correctedBy', { number: row.effectiveNumber }),
-    row.isVoid && t('record.void'),
+    [row.isVoid && renderBadge(t('record.void'))],
   );
 }
 
-function renderCorrectionHeading(row, t) {
-  const latestLabel = t(row.isVoid ? 'record.void' : 'record.effective');
-  return renderHeading(
-    t('report.corrects', { number: row.correction.originalNumber }),
-    row.number === row.effectiveNumber ? latestLabel : t('record.superseded'),
-  );
+function renderCorrectionHeading({ number, effectiveNumber, correction }, t) {
+  const { originalNumber, isVoid } = correction;
+  const isLatest = number === effectiveNumber;
+  return renderHeading(t('report.corrects', { number: originalNumber }), [
+    isVoid && renderBadge(t('record.void')),
+    !isLatest && renderBadge(t('report.correctedAgain')),
+    isLatest && !isVoid && renderBadge(t('record.effective'), 'effective'),
+  ]);
 }
 
-function renderHeading(text, badgeLabel) {
-  const badge = badgeLabel && markup` <span class="badge">${badgeLabel}</span>`;
-  return markup`<p><b class="correction">${text}</b>${badge}</p>`;
+function renderHeading(text, badges) {
+  return markup`<p><b class="correction">${text}</b> ${badges}</p>`;
 }
 
 function renderContent(row, { t, formatter, formatLabelledText }) {

@@ -4,11 +4,9 @@ import { markup } from './markup';
 // the next page would leave much of the current page blank.
 const MAX_UNBROKEN_ROW_LENGTH = 900;
 
-export function renderRow(cells) {
+export function renderRow(cells, className) {
   const isBreakable = cells.html.length > MAX_UNBROKEN_ROW_LENGTH;
-  return isBreakable
-    ? markup`<tr class="breakable">${cells}</tr>`
-    : markup`<tr>${cells}</tr>`;
+  return markup`<tr class="${className}${isBreakable && ' breakable'}">${cells}</tr>`;
 }
 
 /**
@@ -16,7 +14,11 @@ export function renderRow(cells) {
  * `{ heading, className, renderCell(item) }`. `renderExtraRow(item)` can add a
  * row below an item's own.
  */
-export function renderTable(columns, items, renderExtraRow = () => null) {
+export function renderTable(
+  columns,
+  items,
+  { getRowClass, renderExtraRow } = {},
+) {
   const headings = columns.map(
     ({ className, heading }) =>
       markup`<th class="${className}">${heading}</th>`,
@@ -26,7 +28,10 @@ export function renderTable(columns, items, renderExtraRow = () => null) {
       ({ className, renderCell }) =>
         markup`<td class="${className}">${renderCell(item)}</td>`,
     );
-    return [renderRow(markup`${cells}`), renderExtraRow(item)];
+    return [
+      renderRow(markup`${cells}`, getRowClass?.(item)),
+      renderExtraRow?.(item),
+    ];
   });
   return markup`<table><thead><tr>${headings}</tr></thead><tbody>${rows}</tbody></table>`;
 }
@@ -55,4 +60,8 @@ export function renderPropertyTable(rows) {
 
 export function renderEmptyMessage(message) {
   return markup`<p class="empty">${message}</p>`;
+}
+
+export function renderBadge(label, className) {
+  return markup`<span class="badge ${className}">${label}</span> `;
 }
