@@ -50,6 +50,7 @@ function buildBundle(platform, bundlePath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${bundlePath}.assets`,
   ]);
   return readJson(`${bundlePath}.map`).sources.map(source =>
     relative(PROJECT_DIRECTORY, source).replaceAll(sep, '/'),

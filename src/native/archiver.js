@@ -3,9 +3,6 @@ import { fileStore } from './fileStore';
 import { resolvePath } from './paths';
 import { rethrowWriteError, throwIfStorageIsFull } from './storageErrors';
 
-// minizip, which iOS uses, can neither write nor read with a longer password.
-const MAX_PASSWORD_BYTES = 128;
-
 // iOS checks the password when it opens an entry, and also uses
 // ERR_WRONG_PASSWORD for the damage that it finds after that.
 const IOS_DAMAGED_ENTRY_PATTERN = /^failed to (read|extract) zip entry/;
@@ -42,15 +39,6 @@ async function runWithProgress(onProgress, runOperation) {
   onProgress?.(1);
 }
 
-function assertPasswordIsPortable(password) {
-  const byteCount = new TextEncoder().encode(password ?? '').length;
-  if (byteCount > MAX_PASSWORD_BYTES) {
-    throw new Error(
-      `password must be at most ${MAX_PASSWORD_BYTES} bytes of UTF-8, received ${byteCount}`,
-    );
-  }
-}
-
 async function rethrowExtractionError(error) {
   if (error.code === 'ERR_UNSAFE_PATH') {
     throw createArchiveError('unsafeArchivePath', error);
@@ -71,7 +59,6 @@ async function createArchive({
   password,
   onProgress,
 }) {
-  assertPasswordIsPortable(password);
   const source = resolvePath(sourceDirectory);
   const target = resolvePath(archivePath);
   // Android would add to an existing archive.

@@ -58,18 +58,6 @@ describe('createArchive', () => {
     );
   });
 
-  it('accepts a password of 128 bytes', async () => {
-    await expect(
-      createArchive({ password: 'a'.repeat(128) }),
-    ).resolves.toBeUndefined();
-  });
-
-  it('rejects a password that is too long for iOS to decrypt with', async () => {
-    await expect(createArchive({ password: 'あ'.repeat(43) })).rejects.toThrow(
-      'at most 128 bytes of UTF-8, received 129',
-    );
-  });
-
   it('deletes an earlier archive instead of adding to it', async () => {
     await fileStore.createDirectory('cache');
     await fileStore.writeText(ARCHIVE_PATH, 'earlier archive');

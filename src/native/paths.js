@@ -5,10 +5,15 @@ const PARENT_DIRECTORY_BY_ROOT = {
   cache: RNFS.CachesDirectoryPath,
 };
 
-// Android's libraries parse a path as a URI, so `#`, `?` and `%` would change
-// its meaning.
+// Android's libraries parse a path as a URI, where these characters are syntax.
+const URI_DELIMITER_PATTERN = /[#%:?]/;
+
 function isValidSegment(segment) {
-  return /^[\w.-]+$/.test(segment) && segment !== '.' && segment !== '..';
+  return (
+    /^[ -~]+$/.test(segment) &&
+    !URI_DELIMITER_PATTERN.test(segment) &&
+    !['.', '..'].includes(segment)
+  );
 }
 
 /** Returns `data` or `cache`, or throws if `path` is not a platform path. */
@@ -17,7 +22,7 @@ export function getRootName(path) {
   const isKnownRoot = Object.keys(PARENT_DIRECTORY_BY_ROOT).includes(rootName);
   if (!isKnownRoot || !segments.every(isValidSegment)) {
     throw new Error(
-      `path must be under data or cache and consist of A-Z, a-z, 0-9, "_", "-" and ".", received "${path}"`,
+      `path must be under data or cache, in ASCII without # % : ?, received "${path}"`,
     );
   }
   return rootName;

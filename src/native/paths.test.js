@@ -12,7 +12,7 @@ it('resolves cache under the directory that the share sheet serves', () => {
   expect(resolvePath('cache')).toBe(`${fakeDevice.cachesDirectory}/cache`);
 });
 
-it.each(['#', '?', '%'])(
+it.each(['#', '%', ':', '?'])(
   'rejects the URI delimiter %s in a path',
   character => {
     expect(() => resolvePath(`cache/a${character}b`)).toThrow('path must be');
