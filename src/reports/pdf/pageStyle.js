@@ -56,7 +56,7 @@ export const STYLESHEET = `
     font-size: 8pt;
     line-height: 13pt;
   }
-  td { white-space: pre-wrap; tab-size: 4; }
+  td { white-space: pre-wrap; }
   tbody th, td { border-top: 0.75pt solid ${PRINT_COLORS.border}; }
   .chained td { border-top-style: dashed; }
   .continuation { break-before: avoid; }
