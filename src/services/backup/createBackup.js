@@ -17,7 +17,12 @@ import {
 import { getStatistics } from '../../storage/statisticsRepository';
 import { ignoreCleanUpError } from '../cleanUpFiles';
 import { assertFreeSpace } from './assertFreeSpace';
-import { describeFile, pickCounts, writeManifest } from './manifest';
+import {
+  describeFile,
+  MANIFEST_FILE,
+  pickCounts,
+  writeManifest,
+} from './manifest';
 import { scaleProgress } from './scaleProgress';
 
 const STAGING_DIRECTORY = `${BACKUP_DIRECTORY}/staging`;
@@ -55,7 +60,7 @@ export async function createBackup(
   return runWithDirectoryLock(platform, async () => {
     try {
       await fileStore.deletePath(BACKUP_DIRECTORY);
-      await stageBackup(dataStore, {
+      const stagedFiles = await stageBackup(dataStore, {
         createdAt,
         skippedAttachmentIds,
         onProgress: scaleProgress(onProgress, STAGING_PERCENT_RANGE),
@@ -66,6 +71,7 @@ export async function createBackup(
         password: archivePassword,
         onProgress: scaleProgress(onProgress, ARCHIVING_PERCENT_RANGE),
       });
+      await assertArchiveComplete(archiver, path, stagedFiles);
       await fileStore.deletePath(STAGING_DIRECTORY);
       const sizeBytes = await fileStore.getFileSize(path);
       return { path, fileName, sizeBytes, createdAt };
@@ -124,6 +130,10 @@ async function stageBackup(
     files,
     skippedPaths: missingFiles.map(file => file.localPath),
   });
+  return [
+    ...files,
+    await describeFile(fileStore, STAGING_DIRECTORY, MANIFEST_FILE),
+  ];
 }
 
 /** One read, so that the counts and the files are those of the snapshot. */
@@ -179,6 +189,17 @@ function assertAllSkipped(missingFiles, skippedAttachmentIds) {
       'attachmentMissing',
       `${file.localPath} is missing, and skippedAttachmentIds lacks ${file.id}`,
       { details: { name: file.originalName } },
+    );
+  }
+}
+
+// The system can delete a staged file from the cache when space runs low.
+async function assertArchiveComplete(archiver, archivePath, stagedFiles) {
+  const { uncompressedBytes } = await archiver.inspectArchive(archivePath);
+  const expectedBytes = sumSizeBytes(stagedFiles);
+  if (uncompressedBytes < expectedBytes) {
+    throw new Error(
+      `${archivePath} holds ${uncompressedBytes} bytes, expected ${expectedBytes}`,
     );
   }
 }

@@ -58,7 +58,7 @@ function parsePassword(password) {
 async function findBackupRoot(fileStore, extractionDirectory) {
   const directoryEntries = await fileStore.listDirectory(extractionDirectory);
   const subdirectories = directoryEntries
-    .filter(({ name, isDirectory }) => isDirectory && /^[\w ()-]+$/.test(name))
+    .filter(({ name, isDirectory }) => isDirectory && /^[\w-]+$/.test(name))
     .map(({ name }) => `${extractionDirectory}/${name}`);
   for (const directory of [extractionDirectory, ...subdirectories]) {
     if (await fileStore.hasPath(`${directory}/${MANIFEST_FILE}`)) {
