@@ -9,6 +9,10 @@ export async function launchDataStore(platform) {
   return dataStore;
 }
 
+export function readSchema({ database }) {
+  return database.execute('SELECT name, sql FROM sqlite_schema ORDER BY name');
+}
+
 /** Every row of every table, keyed by table name. */
 export async function readRows({ database }) {
   const tables = await database.execute(
@@ -39,14 +43,14 @@ export async function readDataState(dataStore) {
   };
 }
 
-/** The state that the next launch finds, with all that it leaves on disk. */
+/** The state after the next launch and its clean-up. */
 export async function readStateAfterLaunch(platform) {
   const dataStore = await launchDataStore(platform);
   try {
     return {
       ...(await readDataState(dataStore)),
       integrity: await dataStore.database.execute('PRAGMA integrity_check'),
-      generations: await listNames(platform, 'data'),
+      highestGeneration: (await listNames(platform, 'data')).at(-1),
     };
   } finally {
     await dataStore.database.close();

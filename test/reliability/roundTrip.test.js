@@ -19,6 +19,7 @@ import {
   hashAttachmentFiles,
   launchDataStore,
   readDataState,
+  readSchema,
 } from './dataState';
 
 async function restoreOnNewDevice(pickedFile, password = null) {
@@ -51,13 +52,9 @@ describe('a backup restored on another device', () => {
   );
 
   it('has identical tables, indexes and triggers', async () => {
-    const sql = 'SELECT name, sql FROM sqlite_schema ORDER BY name';
-
     const restored = await restoreOnNewDevice(await exportBackup(source));
 
-    expect(await restored.database.execute(sql)).toEqual(
-      await source.database.execute(sql),
-    );
+    expect(await readSchema(restored)).toEqual(await readSchema(source));
   });
 
   it.each([0, 1, 300_000])(
