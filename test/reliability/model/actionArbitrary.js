@@ -27,24 +27,9 @@ const eventChoices = {
   hasFile: fc.constantFrom(false, false, true),
 };
 
-function buildWeightedAction(weight, kind, choices = {}) {
-  // The newest case is preferred, so that timelines grow long.
-  const caseIndexFromEnd = fc.constantFrom(0, 0, 0, 0, 1, 2);
-  return {
-    weight,
-    arbitrary: fc.record({
-      kind: fc.constant(kind),
-      caseIndexFromEnd,
-      ...choices,
-    }),
-  };
-}
-
-export const actionArbitrary = fc.oneof(
-  buildWeightedAction(2, 'create'),
-  buildWeightedAction(2, 'edit'),
-  buildWeightedAction(18, 'addEvent', eventChoices),
-  buildWeightedAction(14, 'correct', {
+const CHOICES_BY_KIND = {
+  addEvent: eventChoices,
+  correct: {
     ...eventChoices,
     targetIndex: fc.nat(20),
     changesRole: fc.boolean(),
@@ -56,13 +41,25 @@ export const actionArbitrary = fc.oneof(
     ]),
     isVoid: fc.constantFrom(false, false, false, true),
     supersedesFiles: fc.constantFrom(false, false, true),
-  }),
-  buildWeightedAction(2, 'agree', {
-    termCount: mixWithRareValue(fc.constantFrom(1, 2), 0),
-  }),
-  buildWeightedAction(2, 'end', {
-    status: fc.constantFrom('closed', 'cancelled', 'withdrawn'),
-  }),
-  buildWeightedAction(4, 'renegotiate'),
-  buildWeightedAction(1, 'delete'),
-);
+  },
+  agree: { termCount: mixWithRareValue(fc.constantFrom(1, 2), 0) },
+  end: { status: fc.constantFrom('closed', 'cancelled', 'withdrawn') },
+};
+
+/** Sequences of actions, with each kind as frequent as `weightByKind` says. */
+export function buildActionsArbitrary(weightByKind) {
+  const weightedActions = Object.entries(weightByKind).map(
+    ([kind, weight]) => ({
+      weight,
+      arbitrary: fc.record({
+        kind: fc.constant(kind),
+        // The newest case is preferred, so that one case gets many actions.
+        caseIndexFromEnd: fc.constantFrom(0, 0, 0, 0, 1, 2),
+        ...CHOICES_BY_KIND[kind],
+      }),
+    }),
+  );
+  return fc.noBias(
+    fc.array(fc.oneof(...weightedActions), { maxLength: 80, size: 'max' }),
+  );
+}
