@@ -6,6 +6,9 @@ import { createPdfPlugin } from './server/createPdfPlugin.mjs';
 // `.web.js` selects the libraries' own web builds. The app has no such file.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
 
+// Some React Native libraries publish JSX in `.js` files.
+const MODULE_TYPES = { '.js': 'jsx' };
+
 // Servers that share a dependency cache delete each other's chunks.
 const cachePerPortPlugin = {
   name: 'oriai-cache-per-port',
@@ -34,9 +37,11 @@ export default defineConfig(({ mode }) => ({
     ],
     rolldownOptions: {
       resolve: { extensions: EXTENSIONS },
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes: MODULE_TYPES,
     },
   },
+  // An older target rewrites `light-dark()`, which breaks the shared variables.
+  build: { target: 'esnext', rolldownOptions: { moduleTypes: MODULE_TYPES } },
   // Saving a file must not reload a page in the middle of a test.
   server: { port: 5173, hmr: mode !== 'test' },
 }));
