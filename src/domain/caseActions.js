@@ -21,6 +21,7 @@ const REASONS_BY_ACTION = {
   cancel: TERMINAL_REASONS,
   withdraw: TERMINAL_REASONS,
   renegotiate: ['isInDiscussion'],
+  exportPdf: [],
   delete: [...TERMINAL_REASONS, 'hasEvents'],
 };
 

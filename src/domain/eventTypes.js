@@ -12,6 +12,8 @@ const EXCHANGE_TYPES = ['offer', 'reply', 'reOffer'];
 /** Every event type except `correction`, which carries one of these. */
 export const CONTENT_TYPES = Object.keys(SPEAKERS_BY_TYPE);
 
+export const SIDES = ['us', 'counterparty'];
+
 export const CONTACT_CHANNELS = [
   'meeting',
   'phone',

@@ -100,7 +100,7 @@ export function createFormatter(language, clock) {
   };
 }
 
-function formatFileSize(sizeBytes) {
+export function formatFileSize(sizeBytes) {
   let size = sizeBytes;
   let unitIndex = 0;
   while (Math.round(size) >= 1024) {

@@ -19,6 +19,7 @@ async function findSourceCase(executor, sourceCaseId) {
   if (sourceCaseId === null) {
     return null;
   }
-  const { id, caseNumber } = await getCase(executor, sourceCaseId);
-  return { id, caseNumber, agreement: await findAgreement(executor, id) };
+  const { id, caseNumber, priceBasis } = await getCase(executor, sourceCaseId);
+  const agreement = await findAgreement(executor, id);
+  return { id, caseNumber, priceBasis, agreement };
 }

@@ -15,6 +15,11 @@ export async function getCase(executor, caseId) {
   return { ...row, hasAgreement: row.hasAgreement === 1 };
 }
 
+export async function hasCases(executor) {
+  const rows = await executor.execute('SELECT 1 FROM cases LIMIT 1');
+  return rows.length > 0;
+}
+
 export function listRenegotiations(executor, sourceCaseId) {
   return executor.execute(
     'SELECT id, caseNumber FROM cases WHERE sourceCaseId = ? ORDER BY caseNumber',

@@ -23,7 +23,8 @@ export async function refreshEventSearchRow(transaction, entry) {
 
 /**
  * One page of matching entries, latest first. `cursor` is the previous page's
- * last row. A row's `texts` are its body, then its attachment names.
+ * last row. A row's `texts` are its body, then its attachment names, and its
+ * `terms` are what they matched.
  */
 export async function searchEvents(executor, { searchText, cursor = null }) {
   const { terms } = parseSearchQuery(searchText);
@@ -49,6 +50,7 @@ export async function searchEvents(executor, { searchText, cursor = null }) {
   );
   return rows.map(({ body, attachmentNamesJson, ...row }) => ({
     ...row,
+    terms,
     texts: [body, ...JSON.parse(attachmentNamesJson)],
   }));
 }

@@ -36,6 +36,25 @@ export const errors = {
     '“{{name}}” is no longer on this device. Remove it and attach it again',
   noViewer: 'No app on this device opens this type of file',
 
+  passwordRequired: 'Enter a password',
+  passwordTooShort: 'Use at least 8 characters',
+  passwordMismatch: 'The two passwords don’t match',
+  wrongPassword: 'That password doesn’t open this backup',
+  insufficientSpace:
+    'This needs {{requiredSize}} of free space, and the device has {{freeSize}}. Free some space and try again.',
+  invalidArchive:
+    'The file is incomplete, or isn’t a zip. Copy the backup to this device again and retry.',
+  foreignArchive:
+    'This zip isn’t an Oriai backup. A backup’s name starts with “Oriai-backup”.',
+  damagedBackup:
+    'The contents of this backup are damaged. Try another copy, or an earlier backup.',
+  newerBackup:
+    'This backup is from a newer version of Oriai. Update the app, then restore it.',
+  unsafeArchivePath:
+    'This file points outside Oriai’s own storage, which a genuine backup never does. Choose another.',
+  unreadableDatabase:
+    'The records on this device are partly damaged. Export what you need as PDF, then restore a backup.',
+
   invalidInput: 'Some entries aren’t valid. Check them and try again',
   actionBlocked: 'The status of this case no longer allows that',
   caseNotFound: 'This case no longer exists',

@@ -35,6 +35,25 @@ export const errors = {
     '「{{name}}」が端末に見つかりません。いったん外して添付し直してください',
   noViewer: 'この形式のファイルを開けるアプリが端末にありません',
 
+  passwordRequired: 'パスワードを入力してください',
+  passwordTooShort: '8文字以上で入力してください',
+  passwordMismatch: 'パスワードが一致しません',
+  wrongPassword: 'パスワードが違います',
+  insufficientSpace:
+    '{{requiredSize}}の空き容量が必要ですが、残りは{{freeSize}}です。空きを作ってから、もう一度お試しください。',
+  invalidArchive:
+    'ファイルが途中で切れているか、ZIP形式ではありません。バックアップを端末にコピーし直してください。',
+  foreignArchive:
+    'Oriaiのバックアップではありません。名前が「Oriai-backup」で始まるファイルを選択してください。',
+  damagedBackup:
+    'バックアップの内容が破損しています。別のコピーか、以前のバックアップをお試しください。',
+  newerBackup:
+    '新しいバージョンのOriaiで作成されたバックアップです。アプリを更新してから復元してください。',
+  unsafeArchivePath:
+    'アプリの保存領域の外を指すパスが含まれており、正規のバックアップではありません。別のファイルを選択してください。',
+  unreadableDatabase:
+    '端末内のデータの一部が破損しています。必要な案件をPDFに出力してから、バックアップを復元してください。',
+
   invalidInput: '入力内容を確認して、もう一度お試しください',
   actionBlocked: 'この案件の現在の状況では実行できません',
   caseNotFound: 'この案件は見つかりません',
