@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { spacingScale } from '../theme';
+import { AppButton } from './AppButton';
+
+/**
+ * `primary` and `secondary` are AppButton props, and either can be absent. The
+ * buttons stack when their labels don't fit side by side.
+ */
+export function ButtonPair({ primary, secondary }) {
+  return (
+    <View style={styles.row}>
+      {secondary && (
+        <AppButton
+          variant="secondary"
+          {...secondary}
+          style={styles.secondary}
+        />
+      )}
+      {primary && <AppButton {...primary} style={styles.primary} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 8 },
+});

@@ -1,0 +1,5 @@
+import { AppText } from './AppText';
+
+export function SectionHeading(props) {
+  return <AppText role="heading" variant="heading" {...props} />;
+}

@@ -1,0 +1,83 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { parseAmountYen } from '../../domain/amount';
+import { formatAmountInput } from '../../domain/numberText';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinDetails } from '../../i18n/joinText';
+import { spacingScale } from '../../theme';
+import { AppText, CaptionText } from '../AppText';
+import { FormTextInput } from './FormTextInput';
+
+/**
+ * An optional yen amount. The text stays as typed until the input loses the
+ * focus; until then the hint shows how it is read. `describeAmount(amountYen)`
+ * adds to that hint.
+ */
+export function FormAmountInput({
+  control,
+  name,
+  isLarge = false,
+  priceBasis,
+  describeAmount,
+  ...inputProps
+}) {
+  const { formatYen } = useFormatter();
+  const text = useWatch({ control, name });
+  const { amountYen = null } = parseAmountYen(text);
+  const hasAmount = amountYen !== null;
+  const isFormatted = text === formatAmountInput(amountYen);
+
+  function formatText(field) {
+    if (hasAmount && !isFormatted) {
+      field.onChange(formatAmountInput(amountYen));
+    }
+  }
+
+  return (
+    <FormTextInput
+      {...inputProps}
+      control={control}
+      name={name}
+      isOptional
+      hint={
+        hasAmount &&
+        joinDetails([
+          !isFormatted && formatYen(amountYen),
+          describeAmount?.(amountYen),
+        ])
+      }
+      inputMode="decimal"
+      autoCorrect={false}
+      onBlur={formatText}
+      prefix={
+        <AppText
+          aria-hidden
+          variant={isLarge ? 'heading' : 'bodyStrong'}
+          color="textSecondary"
+          style={styles.yenSign}
+        >
+          ¥
+        </AppText>
+      }
+      suffix={
+        priceBasis && (
+          <CaptionText numberOfLines={2} style={styles.priceBasis}>
+            {priceBasis}
+          </CaptionText>
+        )
+      }
+      style={[styles.input, isLarge && styles.largeInput]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  yenSign: { flexShrink: 0, paddingLeft: 14 },
+  input: {
+    fontVariant: ['tabular-nums'],
+    fontWeight: '600',
+    paddingLeft: spacingScale.sm,
+  },
+  priceBasis: { marginRight: 14, maxWidth: '32%', textAlign: 'right' },
+  largeInput: { fontSize: 20, fontWeight: '800', minHeight: 52 },
+});

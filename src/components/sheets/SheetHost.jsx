@@ -1,0 +1,133 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
+} from 'react';
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import Modal from 'react-native-modal';
+import { useIsMotionReduced, useThemeColors } from '../../theme';
+import { SheetContainer } from './SheetContainer';
+
+const SLIDE_ANIMATION = {
+  animationInTiming: 260,
+  animationOutTiming: 200,
+  backdropTransitionInTiming: 260,
+  backdropTransitionOutTiming: 200,
+};
+
+// The library reads a duration of 0 as "use the default".
+const NO_ANIMATION = {
+  animationInTiming: 1,
+  animationOutTiming: 1,
+  backdropTransitionInTiming: 1,
+  backdropTransitionOutTiming: 1,
+};
+
+const OpenSheetContext = createContext(null);
+
+/**
+ * Returns `openSheet(Component, props)`. The component also receives
+ * `onClose(result)`, and the call resolves to that result, or to undefined if
+ * the user dismisses the sheet.
+ *
+ * It resolves only after the native dismissal, because iOS refuses to present a
+ * picker, a share sheet or another modal while one is closing.
+ */
+export function useOpenSheet() {
+  return useContext(OpenSheetContext);
+}
+
+export function SheetHost({ children }) {
+  const theme = useThemeColors();
+  const windowSize = useWindowDimensions();
+  const isMotionReduced = useIsMotionReduced();
+  const [sheet, setSheet] = useState(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const requestRef = useRef(null);
+
+  const openSheet = useCallback(async (Component, props) => {
+    // Only a double tap can ask for a sheet while one covers the screen.
+    if (requestRef.current) {
+      return undefined;
+    }
+    Keyboard.dismiss();
+    setSheet({ Component, props });
+    setIsVisible(true);
+    return new Promise(resolve => {
+      requestRef.current = { resolve, phase: 'opening', result: undefined };
+    });
+  }, []);
+
+  function handleShow() {
+    if (requestRef.current?.phase === 'opening') {
+      requestRef.current.phase = 'open';
+    }
+  }
+
+  function closeSheet(result) {
+    const request = requestRef.current;
+    if (request && request.phase !== 'closing') {
+      request.phase = 'closing';
+      request.result = result;
+      setIsVisible(false);
+    }
+  }
+
+  // The second tap of a double tap lands on the backdrop of an opening sheet.
+  function handleBackdropPress() {
+    if (requestRef.current?.phase === 'open') {
+      closeSheet();
+    }
+  }
+
+  function handleDismissal() {
+    const { resolve, result } = requestRef.current;
+    requestRef.current = null;
+    setSheet(null);
+    resolve(result);
+  }
+
+  const dismissalProps =
+    Platform.OS === 'ios'
+      ? { onDismiss: handleDismissal }
+      : { onModalHide: handleDismissal };
+
+  return (
+    <OpenSheetContext value={openSheet}>
+      {children}
+      <Modal
+        {...(isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION)}
+        {...dismissalProps}
+        isVisible={isVisible}
+        onModalShow={handleShow}
+        onBackButtonPress={() => closeSheet()}
+        onBackdropPress={handleBackdropPress}
+        backdropColor={theme.backdrop}
+        backdropOpacity={0.55}
+        deviceWidth={windowSize.width}
+        deviceHeight={windowSize.height}
+        useNativeDriver
+        statusBarTranslucent
+        navigationBarTranslucent
+        style={styles.modal}
+      >
+        {sheet && (
+          <SheetContainer onDismiss={() => closeSheet()}>
+            <sheet.Component {...sheet.props} onClose={closeSheet} />
+          </SheetContainer>
+        )}
+      </Modal>
+    </OpenSheetContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+});
