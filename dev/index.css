@@ -42,6 +42,11 @@ textarea {
   outline: none;
 }
 
+/* A multi-line input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /*
  * native-stack gives a covered screen `display: none`. FlashList would then
  * measure 0 px and mount every row.

@@ -3,6 +3,7 @@ import { createBrowserPlatform } from '../platform/createBrowserPlatform';
 import { deleteUrlParameter, getUrlParameter } from '../urlParameters';
 import { getFirstVisitDataSet, resetData } from './dataSets';
 import { DeviceScreen } from './DeviceScreen';
+import { installAppearanceOverride } from './installAppearanceOverride';
 import { PreviewNotice } from './PreviewNotice';
 import './device.css';
 
@@ -17,6 +18,7 @@ function claimStorage(onLost) {
 }
 
 export async function startApp(root) {
+  installAppearanceOverride();
   const platform = createBrowserPlatform();
   let hasStorage = true;
   claimStorage(() => {

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { InputFrame } from '../../components/form/InputFrame';
+import { useNonTextField } from '../../components/form/useNonTextField';
+import { IconOnlyButton } from '../../components/IconOnlyButton';
+import { InlineRow } from '../../components/InlineRow';
+import { LinkButton } from '../../components/LinkButton';
+import { AttachmentRow } from '../../components/record/AttachmentRow';
+import { RowGroup } from '../../components/RowGroup';
+import { spacingScale } from '../../theme';
+
+export function AttachmentsField({ control, onAttach }) {
+  const { t } = useTranslation();
+  const {
+    value: attachments,
+    setValue,
+    errorCode,
+    frameProps,
+  } = useNonTextField({ control, name: 'attachments' });
+  return (
+    <InputFrame {...frameProps} errorCode={errorCode}>
+      <InlineRow isSpread style={styles.heading}>
+        <AppText variant="captionStrong" color="textBody">
+          {t('record.field.attachments')}
+        </AppText>
+        <LinkButton
+          icon="paperclip"
+          label={t('attachments.attach')}
+          onPress={onAttach}
+        />
+      </InlineRow>
+      {attachments.length > 0 && (
+        <RowGroup>
+          {attachments.map(attachment => (
+            <AttachmentRow
+              key={attachment.id}
+              attachment={attachment}
+              style={styles.row}
+            >
+              <IconOnlyButton
+                icon="close"
+                isSubtle
+                label={t('attachments.remove', {
+                  name: attachment.originalName,
+                })}
+                onPress={() =>
+                  setValue(attachments.filter(({ id }) => id !== attachment.id))
+                }
+                style={styles.removeButton}
+              />
+            </AttachmentRow>
+          ))}
+        </RowGroup>
+      )}
+    </InputFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginVertical: -spacingScale.sm },
+  row: { paddingVertical: 6 },
+  removeButton: { marginHorizontal: -spacingScale.md },
+});
