@@ -16,7 +16,10 @@ export async function listReferencedFiles(executor) {
     `SELECT valuesJson, caseNumber
      FROM drafts CROSS JOIN cases ON cases.id = caseId ORDER BY caseNumber`,
   );
-  return [...recordedFiles, ...drafts.flatMap(listDraftFiles)];
+  const files = [...recordedFiles, ...drafts.flatMap(listDraftFiles)];
+  // A draft that is saved just after its event shares the event's files.
+  const fileByPath = new Map(files.map(file => [file.localPath, file]));
+  return Array.from(fileByPath.values());
 }
 
 function listDraftFiles({ valuesJson, caseNumber }) {

@@ -1,6 +1,10 @@
 import { join } from 'node:path';
 
-import { populateDataStore } from '../../../test/fixtures/populateDataStore';
+import { createTestCase } from '../../../test/builders';
+import {
+  populateDataStore,
+  saveEventDraft,
+} from '../../../test/fixtures/populateDataStore';
 import { createTestPlatform } from '../../../test/platform/createTestPlatform';
 import { truncateIndex } from '../../../test/reliability/corruptDatabase';
 import { listNames } from '../../../test/reliability/dataState';
@@ -90,6 +94,15 @@ describe('createBackup', () => {
       ],
       skippedPaths: [],
     });
+  });
+
+  it('stores a file once when an event and a draft share it', async () => {
+    const { id: caseId } = await createTestCase(dataStore);
+    await saveEventDraft(dataStore, caseId, [recordedFile]);
+
+    const { files } = await extractManifest(await createUnencryptedBackup());
+
+    expect(files).toHaveLength(3);
   });
 
   it('encrypts the archive when there is a password', async () => {
