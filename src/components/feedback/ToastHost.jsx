@@ -11,13 +11,13 @@ import {
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 
-// Clears the navigation bar, so that its buttons stay within reach.
-const TOP_OFFSET = 56;
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const TOAST_RENDERERS = {
-  success: props => <ToastView {...props} icon="check-circle" tone="green" />,
-  error: props => <ToastView {...props} icon="alert-circle" tone="red" />,
+  success: ({ isVisible, text1 }) =>
+    isVisible && <SuccessToast title={text1} />,
+  error: ({ isVisible, text1, text2, hide }) =>
+    isVisible && <ErrorToast title={text1} cause={text2} onDismiss={hide} />,
 };
 
 export function ToastHost() {
@@ -26,35 +26,41 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_RENDERERS}
-      topOffset={insets.top + TOP_OFFSET}
+      topOffset={insets.top + spacingScale.sm}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );
 }
 
-function ToastView({
-  icon,
-  tone,
-  text1: title,
-  text2: cause,
-  isVisible,
-  hide,
-}) {
+/** Covers only the screen's title, and lets taps through. */
+function SuccessToast({ title }) {
   const styles = useStyles();
-  if (!isVisible) {
-    return null;
-  }
   return (
-    <View style={styles.column}>
-      <Pressable role="alert" onPress={() => hide()} style={styles.toast}>
-        <AppIcon name={icon} size={22} tone={tone} />
-        <View style={styles.text}>
+    <View role="alert" style={[styles.toast, styles.success]}>
+      <AppIcon name="check-circle" color="background" />
+      <AppText variant="smallStrong" color="background">
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+/** Stays below the navigation bar, whose buttons remain within reach. */
+function ErrorToast({ title, cause, onDismiss }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.errorColumn}>
+      <Pressable
+        role="alert"
+        onPress={() => onDismiss()}
+        style={[styles.toast, styles.error]}
+      >
+        <AppIcon name="alert-circle" size={22} tone="red" />
+        <View style={styles.errorText}>
           <AppText variant="smallStrong">{title}</AppText>
-          {cause && (
-            <AppText variant="caption" color="textBody">
-              {cause}
-            </AppText>
-          )}
+          <AppText variant="caption" color="textBody">
+            {cause}
+          </AppText>
         </View>
       </Pressable>
     </View>
@@ -62,19 +68,26 @@ function ToastView({
 }
 
 const useStyles = createThemedStyles(theme => ({
-  column: { ...contentColumn, alignItems: 'center', pointerEvents: 'box-none' },
   toast: {
     alignItems: 'center',
-    backgroundColor: theme.surface,
-    borderColor: theme.border,
-    borderRadius: cornerRadius.surface,
-    borderWidth: 1,
     boxShadow: `0 8px 24px ${theme.overlayShadow}`,
     flexDirection: 'row',
-    gap: 10,
-    maxWidth: '100%',
-    paddingHorizontal: spacingScale.lg,
+    gap: spacingScale.sm,
+    paddingHorizontal: 14,
     paddingVertical: spacingScale.md,
   },
-  text: { flexShrink: 1, gap: 2 },
+  success: {
+    backgroundColor: theme.textPrimary,
+    borderRadius: cornerRadius.sheet,
+    maxWidth: '90%',
+    pointerEvents: 'none',
+  },
+  errorColumn: { ...contentColumn, paddingTop: 52, pointerEvents: 'box-none' },
+  error: {
+    backgroundColor: theme.tones.red.tint,
+    borderColor: theme.tones.red.text,
+    borderRadius: cornerRadius.surface,
+    borderWidth: 1,
+  },
+  errorText: { flex: 1, gap: 2 },
 }));

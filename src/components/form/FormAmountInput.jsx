@@ -1,12 +1,16 @@
-import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { parseAmountYen } from '../../domain/amount';
 import { formatAmountInput } from '../../domain/numberText';
-import { useFormatter } from '../../hooks/useFormatter';
+import { useFormatter, useLanguage } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/joinText';
 import { spacingScale } from '../../theme';
 import { AppText, CaptionText } from '../AppText';
+import { ChoiceChip } from '../ChoiceChip';
 import { FormTextInput } from './FormTextInput';
+
+// The decimal keypad has no 万, so a key offers it after a number that it can follow.
+const TEN_THOUSANDS_COUNT = /^[1-9],?\d{0,3}(\.\d+)?$/;
 
 /**
  * An optional yen amount. The text stays as typed until the input loses the
@@ -22,12 +26,14 @@ export function FormAmountInput({
   ...inputProps
 }) {
   const { formatYen } = useFormatter();
-  const text = useWatch({ control, name });
+  const language = useLanguage();
+  const { field } = useController({ control, name });
+  const text = field.value;
   const { amountYen = null } = parseAmountYen(text);
   const hasAmount = amountYen !== null;
   const isFormatted = text === formatAmountInput(amountYen);
 
-  function formatText(field) {
+  function formatText() {
     if (hasAmount && !isFormatted) {
       field.onChange(formatAmountInput(amountYen));
     }
@@ -60,11 +66,22 @@ export function FormAmountInput({
         </AppText>
       }
       suffix={
-        priceBasis && (
-          <CaptionText numberOfLines={2} style={styles.priceBasis}>
-            {priceBasis}
-          </CaptionText>
-        )
+        <>
+          {priceBasis && (
+            <CaptionText numberOfLines={2} style={styles.priceBasis}>
+              {priceBasis}
+            </CaptionText>
+          )}
+          {language === 'ja' && TEN_THOUSANDS_COUNT.test(text) && (
+            <View style={styles.unitKey}>
+              <ChoiceChip
+                role="button"
+                label="万"
+                onPress={() => field.onChange(`${text}万`)}
+              />
+            </View>
+          )}
+        </>
       }
       style={[styles.input, isLarge && styles.largeInput]}
     />
@@ -79,5 +96,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacingScale.sm,
   },
   priceBasis: { marginRight: 14, maxWidth: '32%', textAlign: 'right' },
+  unitKey: { marginRight: 6 },
   largeInput: { fontSize: 20, fontWeight: '800', minHeight: 52 },
 });

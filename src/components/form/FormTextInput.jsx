@@ -44,7 +44,7 @@ export function FormTextInput({
   function handleBlur() {
     setIsFocused(false);
     setHasFocus(false);
-    onBlur?.(field);
+    onBlur?.();
     field.onBlur();
   }
 

@@ -32,8 +32,7 @@ export const errors = {
   attachmentNotCopied: 'Remove the files that couldn’t be attached',
   fileTooLarge: 'The file is larger than 50 MB',
   copyFailed: 'The file couldn’t be read. Try picking it again',
-  attachmentMissing:
-    '“{{name}}” is no longer on this device. Remove it and attach it again',
+  attachmentMissing: 'The attachment “{{name}}” is no longer on this device',
   noViewer: 'No app on this device opens this type of file',
 
   passwordRequired: 'Enter a password',

@@ -61,6 +61,7 @@ export const eventDetail = {
 export const attachments = {
   attach: 'Attach files',
   remove: 'Remove {{name}}',
+  namesPrinted: 'File names are listed in the partner’s copy',
   copying: 'Copying files',
   attachFailed: 'No file was attached',
   copyFailed: '“{{name}}” wasn’t attached',

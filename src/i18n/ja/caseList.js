@@ -7,14 +7,14 @@ export const caseList = {
     closed: '終了',
   },
   lastSpeaker: {
-    us: '最後は当社',
-    counterparty: '最後は先方',
+    us: '最終発言：当社',
+    counterparty: '最終発言：先方',
   },
   noEvents: 'やり取りなし',
   firstLaunch: {
     title: '案件はまだありません',
     message:
-      '価格交渉ごとに案件を作成し、提示や回答をその都度記録していきましょう。',
+      '価格交渉ごとに案件を作成し、\n提示や回答をその都度記録しましょう。',
     privacy: 'データはこの端末にだけ保存されます',
   },
   emptyTab: {

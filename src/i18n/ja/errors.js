@@ -31,8 +31,7 @@ export const errors = {
   attachmentNotCopied: '添付できなかったファイルを外してください',
   fileTooLarge: 'ファイルが50 MBを超えています',
   copyFailed: 'ファイルを読み込めませんでした。もう一度選択してください',
-  attachmentMissing:
-    '「{{name}}」が端末に見つかりません。いったん外して添付し直してください',
+  attachmentMissing: '添付資料「{{name}}」が端末に見つかりません',
   noViewer: 'この形式のファイルを開けるアプリが端末にありません',
 
   passwordRequired: 'パスワードを入力してください',

@@ -61,6 +61,7 @@ export const eventDetail = {
 export const attachments = {
   attach: 'ファイルを添付',
   remove: '{{name}} を外す',
+  namesPrinted: 'ファイル名は取引先共有用のPDFに記載されます',
   copying: 'ファイルをコピー中',
   attachFailed: 'ファイルを添付できませんでした',
   copyFailed: '「{{name}}」を添付できませんでした',

@@ -4,7 +4,7 @@ export const settings = {
   storageHint: 'アカウント・クラウド・通信は使いません',
   used: '使用量',
   backupAdvice:
-    '端末の紛失や機種変更で記録は失われます。バックアップと重要なPDFは安全な場所に保管してください。',
+    '端末を失うと記録も失われます。バックアップと重要なPDFは安全な場所に保管してください。',
   companyNameLabel: '会社名',
   companyNameHint:
     'PDFに当社側の名称として記載されます。未設定の場合、取引先共有用には自社担当者名を使います。',

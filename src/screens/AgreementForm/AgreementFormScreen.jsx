@@ -94,11 +94,7 @@ function AgreementForm({ detail, draft }) {
       }
     >
       <LeaveGuard control={control} confirmLeave={confirmLeave} />
-      <TermList
-        form={form}
-        priceBasis={priceBasis}
-        sourceCase={detail.sourceCase}
-      />
+      <TermList form={form} sourceCase={detail.sourceCase} />
       <FormDateInput
         control={control}
         name="agreedOn"

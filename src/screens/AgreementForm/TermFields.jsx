@@ -5,21 +5,19 @@ import { FormAmountInput } from '../../components/form/FormAmountInput';
 import { FormTextInput } from '../../components/form/FormTextInput';
 import { IconOnlyButton } from '../../components/IconOnlyButton';
 import { InlineRow } from '../../components/InlineRow';
-import { SectionHeading } from '../../components/SectionHeading';
+import { HeadingText } from '../../components/HeadingText';
 import { Surface } from '../../components/Surface';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits';
 import { spacingScale } from '../../theme';
 
-export function TermFields({ form, index, priceBasis, onRemove }) {
+export function TermFields({ form, index, onRemove }) {
   const { t } = useTranslation();
   const { control } = form;
   const termNumber = index + 1;
   return (
     <Surface style={styles.surface}>
       <InlineRow isSpread style={styles.heading}>
-        <SectionHeading>
-          {t('agreementForm.term', { termNumber })}
-        </SectionHeading>
+        <HeadingText>{t('agreementForm.term', { termNumber })}</HeadingText>
         <IconOnlyButton
           icon="trash-can-outline"
           isSubtle
@@ -50,7 +48,6 @@ export function TermFields({ form, index, priceBasis, onRemove }) {
         control={control}
         name={`terms.${index}.amount`}
         label={t('record.field.termAmount')}
-        priceBasis={priceBasis}
       />
     </Surface>
   );

@@ -15,7 +15,7 @@ import {
 import { MAX_TERM_COUNT } from '../../domain/limits';
 import { TermFields } from './TermFields';
 
-export function TermList({ form, priceBasis, sourceCase }) {
+export function TermList({ form, sourceCase }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const terms = useFieldArray({ control: form.control, name: 'terms' });
@@ -80,7 +80,6 @@ export function TermList({ form, priceBasis, sourceCase }) {
           key={term.id}
           form={form}
           index={index}
-          priceBasis={priceBasis}
           onRemove={() => removeTerm(index)}
         />
       ))}

@@ -3,7 +3,7 @@ import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { InlineRow } from '../../components/InlineRow';
 import { AgreementSnapshot } from '../../components/record/AgreementSnapshot';
-import { SectionHeading } from '../../components/SectionHeading';
+import { HeadingText } from '../../components/HeadingText';
 import { Surface } from '../../components/Surface';
 import { useFormatter } from '../../hooks/useFormatter';
 import { cornerRadius, spacingScale, useThemeColors } from '../../theme';
@@ -19,7 +19,7 @@ export function AgreedTerms({ icon, tone, title, agreement, priceBasis }) {
       >
         <View style={styles.title}>
           <AppIcon name={icon} size={22} tone={tone} />
-          <SectionHeading tone={tone}>{title}</SectionHeading>
+          <HeadingText tone={tone}>{title}</HeadingText>
         </View>
         <AppText variant="smallStrong" tone={tone}>
           {formatCalendarDate(agreement.agreedOn)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { CaptionText } from '../../components/AppText';
 import { InlineRow } from '../../components/InlineRow';
-import { SectionHeading } from '../../components/SectionHeading';
+import { HeadingText } from '../../components/HeadingText';
 import { Surface } from '../../components/Surface';
 import { TonePill } from '../../components/TonePill';
 import { SIDES } from '../../domain/eventTypes';
@@ -56,7 +56,7 @@ export function AmountChart({ trend }) {
   return (
     <Surface style={styles.surface}>
       <InlineRow isSpread>
-        <SectionHeading>{t('chart.title')}</SectionHeading>
+        <HeadingText>{t('chart.title')}</HeadingText>
         <InlineRow aria-hidden>
           {SIDES.map(speaker => (
             <View key={speaker} style={styles.legendItem}>

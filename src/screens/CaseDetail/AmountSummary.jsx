@@ -62,5 +62,5 @@ function SideAmount({ label, ...amountProps }) {
 const styles = StyleSheet.create({
   surface: { gap: 10 },
   latestAmount: { alignItems: 'baseline' },
-  sides: { rowGap: spacingScale.sm },
+  sides: { alignItems: 'flex-start', rowGap: spacingScale.sm },
 });

@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { MessageView } from '../../components/feedback/MessageView';
 import { InlineRow } from '../../components/InlineRow';
 import { LinkButton } from '../../components/LinkButton';
-import { SectionHeading } from '../../components/SectionHeading';
+import { HeadingText } from '../../components/HeadingText';
 import { Surface } from '../../components/Surface';
 import { getCaseTab, isTerminalStatus } from '../../domain/caseStatus';
 import { listTimelineRows } from '../../domain/timeline';
@@ -105,7 +105,7 @@ function TimelineHeading({ eventCount, onShowLatest }) {
   return (
     <InlineRow isSpread style={styles.heading}>
       <InlineRow style={styles.title}>
-        <SectionHeading>{t('timeline.title')}</SectionHeading>
+        <HeadingText>{t('timeline.title')}</HeadingText>
         <AppText variant="captionStrong" color="textSecondary">
           {t('timeline.eventCount', { count: eventCount })}
         </AppText>

@@ -4,13 +4,12 @@ import { AppText } from '../../components/AppText';
 import { IconRow } from '../../components/IconRow';
 import { AmountText } from '../../components/record/AmountText';
 import { ValueChangeText } from '../../components/record/ValueChangeText';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionHeading } from '../../components/SectionHeading';
 import { TonePill } from '../../components/TonePill';
 import { findReplacedEvent, listChangedFields } from '../../domain/corrections';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacingScale } from '../../theme';
 import { CORRECTION_ICON } from '../../theme/recordIcons';
+import { TitledGroup } from './TitledGroup';
 
 // Described in a sentence instead of as "old → new".
 const SENTENCE_FIELDS = ['isVoid', 'supersededAttachmentIds'];
@@ -20,42 +19,39 @@ export function CorrectionHistory({ entry }) {
   const { formatCreatedAt } = useFormatter();
   const { original, effective } = entry;
   return (
-    <>
-      <SectionHeading>{t('eventDetail.history')}</SectionHeading>
-      <RowGroup>
-        <IconRow
-          icon="history"
-          title={t('eventDetail.original', { seq: original.seq })}
-          subtitle={formatCreatedAt(original)}
-          aside={
-            original.amountYen !== effective.amountYen && (
-              <AmountText
-                amountYen={original.amountYen}
-                variant="small"
-                color="textSecondary"
-                isStruck
-              />
-            )
-          }
-        />
-        {entry.corrections.map(correction => (
-          <View key={correction.id}>
-            <IconRow
-              {...CORRECTION_ICON}
-              title={t('eventDetail.correction', { seq: correction.seq })}
-              subtitle={formatCreatedAt(correction)}
-              aside={
-                correction === effective && (
-                  <TonePill tone="green" label={t('record.effective')} />
-                )
-              }
-              style={styles.correctionRow}
+    <TitledGroup title={t('eventDetail.history')}>
+      <IconRow
+        icon="history"
+        title={t('eventDetail.original', { seq: original.seq })}
+        subtitle={formatCreatedAt(original)}
+        aside={
+          original.amountYen !== effective.amountYen && (
+            <AmountText
+              amountYen={original.amountYen}
+              variant="small"
+              color="textSecondary"
+              isStruck
             />
-            <CorrectionChanges entry={entry} correction={correction} />
-          </View>
-        ))}
-      </RowGroup>
-    </>
+          )
+        }
+      />
+      {entry.corrections.map(correction => (
+        <View key={correction.id}>
+          <IconRow
+            {...CORRECTION_ICON}
+            title={t('eventDetail.correction', { seq: correction.seq })}
+            subtitle={formatCreatedAt(correction)}
+            aside={
+              correction === effective && (
+                <TonePill tone="green" label={t('record.effective')} />
+              )
+            }
+            style={styles.correctionRow}
+          />
+          <CorrectionChanges entry={entry} correction={correction} />
+        </View>
+      ))}
+    </TitledGroup>
   );
 }
 

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useUserAction } from '../../components/feedback/useUserAction';
 import { AttachmentRow } from '../../components/record/AttachmentRow';
-import { RowGroup } from '../../components/RowGroup';
-import { SectionHeading } from '../../components/SectionHeading';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { SheetPanel } from '../../components/sheets/SheetLayout';
 import { useOpenAttachment } from '../../hooks/useAttachments';
+import { TitledGroup } from './TitledGroup';
 
 export function EntryAttachments({ attachments }) {
   const { t } = useTranslation();
@@ -28,18 +27,15 @@ export function EntryAttachments({ attachments }) {
   );
 
   return (
-    <>
-      <SectionHeading>{t('record.field.attachments')}</SectionHeading>
-      <RowGroup>
-        {attachments.map(attachment => (
-          <AttachmentRow
-            key={attachment.id}
-            attachment={attachment}
-            onPress={() => showAttachment(attachment)}
-          />
-        ))}
-      </RowGroup>
-    </>
+    <TitledGroup title={t('record.field.attachments')}>
+      {attachments.map(attachment => (
+        <AttachmentRow
+          key={attachment.id}
+          attachment={attachment}
+          onPress={() => showAttachment(attachment)}
+        />
+      ))}
+    </TitledGroup>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -8,6 +9,7 @@ import { InlineRow } from '../../components/InlineRow';
 import { LinkButton } from '../../components/LinkButton';
 import { AttachmentRow } from '../../components/record/AttachmentRow';
 import { RowGroup } from '../../components/RowGroup';
+import { isExchangeType } from '../../domain/eventTypes';
 import { spacingScale } from '../../theme';
 
 export function AttachmentsField({ control, onAttach }) {
@@ -18,8 +20,14 @@ export function AttachmentsField({ control, onAttach }) {
     errorCode,
     frameProps,
   } = useNonTextField({ control, name: 'attachments' });
+  const type = useWatch({ control, name: 'type' });
+  const areNamesPrinted = attachments.length > 0 && isExchangeType(type);
   return (
-    <InputFrame {...frameProps} errorCode={errorCode}>
+    <InputFrame
+      {...frameProps}
+      errorCode={errorCode}
+      hint={areNamesPrinted && t('attachments.namesPrinted')}
+    >
       <InlineRow isSpread style={styles.heading}>
         <AppText variant="captionStrong" color="textBody">
           {t('record.field.attachments')}

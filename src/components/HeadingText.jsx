@@ -1,5 +1,5 @@
 import { AppText } from './AppText';
 
-export function SectionHeading(props) {
+export function HeadingText(props) {
   return <AppText role="heading" variant="heading" {...props} />;
 }
