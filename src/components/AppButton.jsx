@@ -53,7 +53,6 @@ const useStyles = createThemedStyles(theme => ({
     flexDirection: 'row',
     gap: 6,
     justifyContent: 'center',
-    maxWidth: '100%',
     minHeight: 50,
     paddingHorizontal: spacingScale.lg,
     paddingVertical: spacingScale.sm,

@@ -23,6 +23,6 @@ export function ButtonPair({ primary, secondary }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
-  secondary: { flexGrow: 1 },
-  primary: { flexGrow: 8 },
+  secondary: { flexGrow: 1, flexShrink: 1 },
+  primary: { flexGrow: 8, flexShrink: 1 },
 });

@@ -21,7 +21,7 @@ export function SearchInput({ label, value, isBusy = false, onChange }) {
     <Surface style={styles.box}>
       {isBusy ? (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={theme.accent}
         />
       ) : (

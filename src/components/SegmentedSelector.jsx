@@ -13,6 +13,8 @@ import { PressableView } from './PressableView';
 import { Surface } from './Surface';
 
 const SELECTION_DURATION_MS = 180;
+// Three segments share one line, and larger labels would break inside a word.
+const MAX_FONT_SCALE = 1.3;
 
 /**
  * `options` are `{ value, label, itemCount }`, the count being optional. `role`
@@ -56,6 +58,7 @@ function Segment({ label, itemCount, isTab, isSelected, onPress }) {
         color="textSecondary"
         tone={isSelected ? 'orange' : undefined}
         isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {label}
       </AppText>
@@ -63,6 +66,7 @@ function Segment({ label, itemCount, isTab, isSelected, onPress }) {
         <View style={[styles.badge, isSelected && styles.selectedBadge]}>
           <AppText
             variant="pill"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             color={isSelected ? 'onPrimary' : 'textSecondary'}
           >
             {groupDigits(itemCount)}

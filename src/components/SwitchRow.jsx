@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { useThemeColors } from '../theme';
 import { IconRow } from './IconRow';
 
@@ -7,12 +7,17 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
   return (
     <IconRow {...rowProps}>
       <Switch
-        aria-label={rowProps.title}
+        accessibilityLabel={rowProps.title}
         value={value}
         onValueChange={onChange}
+        style={styles.switch}
         thumbColor={theme.switchThumb}
         trackColor={{ false: theme.textSecondary, true: theme.primary }}
       />
     </IconRow>
   );
 }
+
+const styles = StyleSheet.create({
+  switch: { alignSelf: 'center' },
+});

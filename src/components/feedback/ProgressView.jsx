@@ -12,7 +12,7 @@ export function ProgressView({ percent, ...messageProps }) {
       <MessageView tone="orange" {...messageProps}>
         {percent === undefined ? (
           <ActivityIndicator
-            aria-label={messageProps.title}
+            accessibilityLabel={messageProps.title}
             color={theme.accent}
           />
         ) : (

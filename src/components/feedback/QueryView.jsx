@@ -43,7 +43,7 @@ export function LoadingView() {
   return (
     <View style={styles.loading}>
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={theme.accent}
       />

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { parseAmountYen } from '../../domain/amount';
 import { formatAmountInput } from '../../domain/numberText';
@@ -25,6 +26,7 @@ export function FormAmountInput({
   describeAmount,
   ...inputProps
 }) {
+  const { t } = useTranslation();
   const { formatYen } = useFormatter();
   const language = useLanguage();
   const { field } = useController({ control, name });
@@ -53,6 +55,7 @@ export function FormAmountInput({
         ])
       }
       inputMode="decimal"
+      inputAccessoryViewButtonLabel={t('common.done')}
       autoCorrect={false}
       onBlur={formatText}
       prefix={

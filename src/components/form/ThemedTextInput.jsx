@@ -13,7 +13,6 @@ export function ThemedTextInput({ style, ...inputProps }) {
   return (
     <TextInput
       placeholderTextColor={theme.textSecondary}
-      selectionColor={theme.accent}
       {...inputProps}
       style={[styles.input, inputProps.multiline && styles.multiline, style]}
     />

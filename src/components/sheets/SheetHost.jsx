@@ -8,6 +8,7 @@ import {
 import {
   Keyboard,
   Platform,
+  Pressable,
   StyleSheet,
   useWindowDimensions,
 } from 'react-native';
@@ -45,7 +46,6 @@ export function useOpenSheet() {
 }
 
 export function SheetHost({ children }) {
-  const theme = useThemeColors();
   const windowSize = useWindowDimensions();
   const isMotionReduced = useIsMotionReduced();
   const [sheet, setSheet] = useState(null);
@@ -108,12 +108,13 @@ export function SheetHost({ children }) {
         isVisible={isVisible}
         onModalShow={handleShow}
         onBackButtonPress={() => closeSheet()}
-        onBackdropPress={handleBackdropPress}
-        backdropColor={theme.backdrop}
+        customBackdrop={<Backdrop onPress={handleBackdropPress} />}
         backdropOpacity={0.55}
         deviceWidth={windowSize.width}
         deviceHeight={windowSize.height}
         useNativeDriver
+        // With the native driver, the backdrop flashes as it starts to fade.
+        useNativeDriverForBackdrop={false}
         statusBarTranslucent
         navigationBarTranslucent
         style={styles.modal}
@@ -128,6 +129,22 @@ export function SheetHost({ children }) {
   );
 }
 
+/** Screen readers skip it, and close a sheet with its handle instead. */
+function Backdrop({ onPress }) {
+  const theme = useThemeColors();
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      testID="sheet-backdrop"
+      onPress={onPress}
+      style={[styles.backdrop, { backgroundColor: theme.backdrop }]}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1 },
 });

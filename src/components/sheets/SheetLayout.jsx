@@ -1,7 +1,8 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { cornerRadius, createThemedStyles, spacingScale } from '../../theme';
 import { AppText } from '../AppText';
 import { ButtonPair } from '../ButtonPair';
+import { FieldScrollView } from '../form/FieldScrollView';
 import { IconTile } from '../IconTile';
 
 /** Scrolling content above fixed `primary` and `secondary` buttons. */
@@ -17,10 +18,9 @@ export function SheetLayout({
   const styles = useStyles();
   return (
     <>
-      <ScrollView
+      <FieldScrollView
         alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentStyle={styles.content}
       >
         {icon && <IconTile icon={icon} tone={tone} variant="large" />}
         <View style={styles.heading}>
@@ -30,7 +30,7 @@ export function SheetLayout({
           {message && <AppText color="textBody">{message}</AppText>}
         </View>
         {children}
-      </ScrollView>
+      </FieldScrollView>
       {(primary || secondary) && (
         <View style={styles.buttons}>
           <ButtonPair primary={primary} secondary={secondary} />

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { QueryView } from '../../components/feedback/QueryView';
 import { IconOnlyButton } from '../../components/IconOnlyButton';
+import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
 import { useHasCases } from '../../hooks/useCases';
 import { contentColumn, spacingScale } from '../../theme';
 import { CaseBrowser } from './CaseBrowser';
@@ -14,7 +15,7 @@ export function CaseListScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const hasCasesQuery = useHasCases();
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingScreen style={{ paddingTop: insets.top }}>
       <View style={styles.titleBar}>
         <View style={styles.titles}>
           <AppText variant="pill" tone="orange" style={styles.appName}>
@@ -33,12 +34,11 @@ export function CaseListScreen({ navigation }) {
       <QueryView query={hasCasesQuery}>
         {hasCases => (hasCases ? <CaseBrowser /> : <FirstLaunchView />)}
       </QueryView>
-    </View>
+    </KeyboardAvoidingScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   titleBar: {
     ...contentColumn,
     alignItems: 'center',

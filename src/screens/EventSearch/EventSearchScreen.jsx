@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MessageView } from '../../components/feedback/MessageView';
 import { QueryView } from '../../components/feedback/QueryView';
+import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
 import { PagedList } from '../../components/PagedList';
 import { SearchInput } from '../../components/SearchInput';
 import { isBlank } from '../../domain/text';
@@ -31,7 +32,7 @@ export function EventSearchScreen({ route }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingScreen>
       <View style={styles.input}>
         <SearchInput
           label={t('eventSearch.search')}
@@ -62,7 +63,7 @@ export function EventSearchScreen({ route }) {
           />
         )}
       </QueryView>
-    </View>
+    </KeyboardAvoidingScreen>
   );
 }
 
@@ -75,6 +76,5 @@ function getRowKey(row) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
   input: { ...contentColumn, paddingVertical: 6 },
 });

@@ -137,5 +137,5 @@ const styles = StyleSheet.create({
   },
   shareRow: { rowGap: spacingScale.sm },
   summary: { flexBasis: 150, flexGrow: 4 },
-  shareButton: { flexGrow: 1 },
+  shareButton: { flexGrow: 1, flexShrink: 1 },
 });
