@@ -11,10 +11,17 @@ async function populateSample(platform, language) {
   await populateSampleData(platform, language);
 }
 
+async function populateMedium(platform) {
+  const { populateGeneratedData } =
+    await import('../generatedData/populateGeneratedData');
+  await populateGeneratedData(platform, { size: 'medium', seed: 1 });
+}
+
 const POPULATE_FUNCTIONS = new Map([
   ['empty', async () => {}],
   ['sample', platform => populateSample(platform, 'en')],
   ['sample-ja', platform => populateSample(platform, 'ja')],
+  ['medium', populateMedium],
 ]);
 
 /** Returns the sample in the browser's language, or null after any reset. */

@@ -10,13 +10,13 @@ export function PhoneFrame({ url }) {
   const scale = Math.min(1, (height - 2 * VERTICAL_MARGIN) / SCREEN_HEIGHT);
 
   return (
-    <iframe
-      className="phone-frame"
-      title="Oriai"
-      src={url}
-      width={SCREEN_WIDTH}
-      height={SCREEN_HEIGHT}
-      style={{ transform: `scale(${scale})` }}
-    />
+    <div className="phone-frame" style={{ transform: `scale(${scale})` }}>
+      <iframe
+        title="Oriai"
+        src={url}
+        width={SCREEN_WIDTH}
+        height={SCREEN_HEIGHT}
+      />
+    </div>
   );
 }

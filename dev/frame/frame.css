@@ -8,14 +8,27 @@
 }
 
 .phone-frame {
+  position: relative;
   flex: none;
-  border: 0;
-  border-radius: 46px;
-  background: var(--background);
-  box-shadow:
-    0 0 0 9px #07080b,
-    0 0 0 11px light-dark(#8d94a3, #565d6c),
-    0 28px 64px rgb(15 17 21 / 35%);
+
+  iframe {
+    display: block;
+    border: 0;
+    border-radius: 44px;
+    background: var(--background);
+  }
+
+  /* The bezel lies over the iframe, whose corners Chromium can clip unevenly. */
+  &::after {
+    content: '';
+    position: absolute;
+    inset: -9px;
+    border: 9px solid #07080b;
+    border-radius: 58px;
+    outline: 2px solid light-dark(#8d94a3, #565d6c);
+    box-shadow: 0 28px 64px rgb(15 17 21 / 30%);
+    pointer-events: none;
+  }
 }
 
 .toolbar {
