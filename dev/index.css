@@ -47,6 +47,33 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone avoids a last line of one word or character. */
+#root div,
+[aria-modal] div {
+  text-wrap-style: pretty;
+}
+
+/* react-native-web draws an older switch, and ignores `thumbColor` while it is on. */
+div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 14px !important;
+  }
+
+  > div:nth-child(2) {
+    top: 4px;
+    translate: 4px;
+    background: #ffffff !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    translate: -4px;
+  }
+}
+
 /*
  * native-stack gives a covered screen `display: none`. FlashList would then
  * measure 0 px and mount every row.

@@ -13,6 +13,7 @@ const LABEL_COLORS = {
   primary: 'onPrimary',
   destructive: 'onPrimary',
   secondary: 'textPrimary',
+  outlined: 'textPrimary',
   disabled: 'textSecondary',
 };
 
@@ -60,5 +61,11 @@ const useStyles = createThemedStyles(theme => ({
   primary: { backgroundColor: theme.primary },
   destructive: { backgroundColor: theme.tones.red.text },
   secondary: { backgroundColor: theme.surfaceVariant },
+  // For the screen's background, against which `secondary` is faint.
+  outlined: {
+    backgroundColor: theme.surface,
+    borderColor: theme.border,
+    borderWidth: 1,
+  },
   disabled: { backgroundColor: theme.surfaceVariant },
 }));

@@ -14,6 +14,7 @@ export function AppText({
   const theme = useThemeColors();
   return (
     <Text
+      lineBreakStrategyIOS="standard"
       {...textProps}
       style={[
         textStyles[variant],

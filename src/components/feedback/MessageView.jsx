@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.xxl,
     width: '100%',
   },
-  text: { alignSelf: 'stretch', gap: spacingScale.xs },
+  text: { alignSelf: 'stretch', gap: 6, marginBottom: 6 },
   screen: { flexGrow: 1, justifyContent: 'center', paddingBottom: 56 },
 });

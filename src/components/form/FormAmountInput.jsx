@@ -22,7 +22,6 @@ export function FormAmountInput({
   control,
   name,
   isLarge = false,
-  priceBasis,
   describeAmount,
   ...inputProps
 }) {
@@ -69,22 +68,16 @@ export function FormAmountInput({
         </AppText>
       }
       suffix={
-        <>
-          {priceBasis && (
-            <CaptionText numberOfLines={2} style={styles.priceBasis}>
-              {priceBasis}
-            </CaptionText>
-          )}
-          {language === 'ja' && TEN_THOUSANDS_COUNT.test(text) && (
-            <View style={styles.unitKey}>
-              <ChoiceChip
-                role="button"
-                label="万"
-                onPress={() => field.onChange(`${text}万`)}
-              />
-            </View>
-          )}
-        </>
+        language === 'ja' &&
+        TEN_THOUSANDS_COUNT.test(text) && (
+          <View style={styles.unitKey}>
+            <ChoiceChip
+              role="button"
+              label="万"
+              onPress={() => field.onChange(`${text}万`)}
+            />
+          </View>
+        )
       }
       style={[styles.input, isLarge && styles.largeInput]}
     />
@@ -98,7 +91,6 @@ const styles = StyleSheet.create({
     fontWeight: '600',
     paddingLeft: spacingScale.sm,
   },
-  priceBasis: { marginRight: 14, maxWidth: '32%', textAlign: 'right' },
   unitKey: { marginRight: 6 },
   largeInput: { fontSize: 20, fontWeight: '800', minHeight: 52 },
 });

@@ -21,6 +21,7 @@ export function FormTextInput({
   name,
   label,
   isOptional,
+  labelNote,
   hint,
   lengthLimit = Infinity,
   isCounterAlwaysVisible = false,
@@ -64,6 +65,7 @@ export function FormTextInput({
       {...frameProps}
       label={label}
       isOptional={isOptional}
+      labelNote={labelNote}
       hint={hint}
       errorCode={fieldState.error?.message}
       counterText={hasCounter && formatCounter(field.value, lengthLimit)}

@@ -4,11 +4,13 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacingScale } from '../../theme';
 import { AppText, CaptionText } from '../AppText';
 import { IconLabel } from '../IconLabel';
+import { InlineRow } from '../InlineRow';
 
 /** The label above an input, and its error or hint and its counter below. */
 export function InputFrame({
   label,
   isOptional = false,
+  labelNote,
   hint,
   errorCode,
   counterText,
@@ -21,10 +23,15 @@ export function InputFrame({
   return (
     <View {...viewProps} collapsable={false} style={styles.frame}>
       {label && (
-        <AppText variant="captionStrong" color="textBody">
-          {label}
-          {isOptional && <CaptionText> {t('common.optional')}</CaptionText>}
-        </AppText>
+        <InlineRow isSpread>
+          <AppText variant="captionStrong" color="textBody">
+            {label}
+            {isOptional && <CaptionText> {t('common.optional')}</CaptionText>}
+          </AppText>
+          {labelNote && (
+            <CaptionText numberOfLines={1}>{labelNote}</CaptionText>
+          )}
+        </InlineRow>
       )}
       {children}
       {Boolean(errorText || hint || counterText) && (

@@ -1,15 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacingScale } from '../../theme';
 import { ChoiceChip } from '../ChoiceChip';
-import { InlineRow } from '../InlineRow';
 
-/** Earlier values, directly under the field `name` that they fill. */
+/** One line of earlier values, directly under the field `name` that they fill. */
 export function SuggestionChips({ form, name, suggestions }) {
   if (suggestions.length === 0) {
     return null;
   }
   return (
-    <InlineRow style={styles.row}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.row}
+    >
       {suggestions.map(suggestion => (
         <ChoiceChip
           key={suggestion}
@@ -24,10 +29,16 @@ export function SuggestionChips({ form, name, suggestions }) {
           }
         />
       ))}
-    </InlineRow>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: -spacingScale.sm },
+  // The line scrolls through the screen's side margins.
+  scrollView: {
+    flexGrow: 0,
+    marginHorizontal: -spacingScale.lg,
+    marginTop: -spacingScale.sm,
+  },
+  row: { gap: spacingScale.sm, paddingHorizontal: spacingScale.lg },
 });

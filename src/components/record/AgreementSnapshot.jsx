@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacingScale } from '../../theme';
 import { AppText } from '../AppText';
-import { ColumnPair } from '../ColumnPair';
 import { InlineRow } from '../InlineRow';
 import { Separator } from '../Separator';
 import { AmountText } from './AmountText';
@@ -26,26 +25,26 @@ export function AgreementSnapshot({
           <Separator />
         </Fragment>
       ))}
-      <ColumnPair>
+      <View style={styles.fields}>
         <SnapshotField field="ourConfirmer" value={agreement.ourConfirmer} />
         <SnapshotField
           field="theirConfirmer"
           value={agreement.theirConfirmer}
         />
-      </ColumnPair>
-      {hasAgreementDate && (
-        <SnapshotField
-          field="agreedOn"
-          value={formatCalendarDate(agreement.agreedOn)}
-        />
-      )}
-      {agreement.effectiveOn && (
-        <SnapshotField
-          field="effectiveOn"
-          value={formatCalendarDate(agreement.effectiveOn)}
-        />
-      )}
-      {priceBasis && <SnapshotField field="priceBasis" value={priceBasis} />}
+        {hasAgreementDate && (
+          <SnapshotField
+            field="agreedOn"
+            value={formatCalendarDate(agreement.agreedOn)}
+          />
+        )}
+        {agreement.effectiveOn && (
+          <SnapshotField
+            field="effectiveOn"
+            value={formatCalendarDate(agreement.effectiveOn)}
+          />
+        )}
+        {priceBasis && <SnapshotField field="priceBasis" value={priceBasis} />}
+      </View>{' '}
     </View>
   );
 }
@@ -71,7 +70,7 @@ function TermRow({ term }) {
 function SnapshotField({ field, value }) {
   const { t } = useTranslation();
   return (
-    <LabeledValue label={t(`record.field.${field}`)}>
+    <LabeledValue label={t(`record.field.${field}`)} style={styles.field}>
       <AppText variant="smallStrong">{value}</AppText>
     </LabeledValue>
   );
@@ -79,5 +78,8 @@ function SnapshotField({ field, value }) {
 
 const styles = StyleSheet.create({
   snapshot: { gap: spacingScale.md },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.md },
+  // Two a line, unless a value needs the whole width.
+  field: { minWidth: '47%' },
   term: { gap: 2 },
 });

@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { cornerRadius, createThemedStyles, spacingScale } from '../../theme';
 import { AppText } from '../AppText';
 import { ButtonPair } from '../ButtonPair';
 import { FieldScrollView } from '../form/FieldScrollView';
 import { IconTile } from '../IconTile';
+
+const MIN_HEIGHT_FOR_ICON = 640;
 
 /** Scrolling content above fixed `primary` and `secondary` buttons. */
 export function SheetLayout({
@@ -16,13 +18,16 @@ export function SheetLayout({
   children,
 }) {
   const styles = useStyles();
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <>
       <FieldScrollView
         alwaysBounceVertical={false}
         contentStyle={styles.content}
       >
-        {icon && <IconTile icon={icon} tone={tone} variant="large" />}
+        {icon && hasRoomForIcon && (
+          <IconTile icon={icon} tone={tone} variant="large" />
+        )}
         <View style={styles.heading}>
           <AppText role="heading" variant="title">
             {title}
@@ -57,7 +62,7 @@ const useStyles = createThemedStyles(theme => ({
     paddingHorizontal: spacingScale.xl,
   },
   heading: { gap: spacingScale.xs },
-  buttons: { paddingHorizontal: spacingScale.xl, paddingTop: spacingScale.md },
+  buttons: { paddingHorizontal: spacingScale.xl, paddingTop: spacingScale.lg },
   panel: {
     backgroundColor: theme.background,
     borderRadius: cornerRadius.button,

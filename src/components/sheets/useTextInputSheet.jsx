@@ -1,6 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm } from 'react-hook-form';
 import { FormTextInput } from '../form/FormTextInput';
+import { useSchemaForm } from '../form/useSchemaForm';
 import { useOpenSheet } from './SheetHost';
 import { SheetLayout } from './SheetLayout';
 
@@ -11,7 +10,7 @@ import { SheetLayout } from './SheetLayout';
  */
 export function useTextInputSheet(schema, defaultValues) {
   const openSheet = useOpenSheet();
-  const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
+  const form = useSchemaForm(schema, { defaultValues });
   return async function requestText(sheetProps) {
     const isConfirmed = await openSheet(TextInputSheet, {
       form,

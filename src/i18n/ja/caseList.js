@@ -13,8 +13,7 @@ export const caseList = {
   noEvents: 'やり取りなし',
   firstLaunch: {
     title: '案件はまだありません',
-    message:
-      '価格交渉ごとに案件を作成し、\n提示や回答をその都度記録しましょう。',
+    message: '価格交渉ごとに案件を作成し、\n提示や回答を記録しましょう。',
     privacy: 'データはこの端末にだけ保存されます',
   },
   emptyTab: {

@@ -1,6 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ColumnPair } from '../../components/ColumnPair';
 import { showSuccessToast } from '../../components/feedback/showToast';
@@ -12,6 +11,7 @@ import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { OptionalFields } from '../../components/form/OptionalFields';
 import { SuggestionChips } from '../../components/form/SuggestionChips';
 import { useFormDraft } from '../../components/form/useFormDraft';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import {
@@ -41,11 +41,10 @@ function AgreementForm({ detail, draft }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { id: caseId, personInCharge, priceBasis } = detail.caseRecord;
-  const form = useForm({
+  const form = useSchemaForm(createAgreementSchema(clock), {
     defaultValues: draft?.values ?? buildAgreementFormValues(clock),
     // Confirm is disabled while a field is invalid, so errors can't wait for it.
     mode: 'onTouched',
-    resolver: valibotResolver(createAgreementSchema(clock)),
   });
   const { control } = form;
   const { commitDraft, confirmLeave } = useFormDraft(form, {

@@ -85,7 +85,7 @@ export function TermList({ form, sourceCase }) {
       ))}
       {terms.fields.length < MAX_TERM_COUNT ? (
         <AppButton
-          variant="secondary"
+          variant="outlined"
           icon="plus"
           label={t('agreementForm.addTerm')}
           onPress={addTerm}

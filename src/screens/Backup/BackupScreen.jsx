@@ -1,9 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { usePreventRemove } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ProgressView } from '../../components/feedback/ProgressView';
 import { useUserAction } from '../../components/feedback/useUserAction';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import {
   backupFormSchema,
@@ -15,13 +14,15 @@ import { BackupForm } from './BackupForm';
 import { BackupResult } from './BackupResult';
 import { MissingFilesSheet } from './MissingFilesSheet';
 
+const CROSS_FIELD_NAMES = ['passwordConfirmation'];
+
 export function BackupScreen({ navigation }) {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const { missingFileCheck, creation, saving } = useBackup();
-  const form = useForm({
+  const form = useSchemaForm(backupFormSchema, {
+    crossFieldNames: CROSS_FIELD_NAMES,
     defaultValues: DEFAULT_BACKUP_FORM_VALUES,
-    resolver: valibotResolver(backupFormSchema),
   });
   usePreventRemove(missingFileCheck.isPending || creation.isPending, () =>
     announceText(t('common.keepOpen')),

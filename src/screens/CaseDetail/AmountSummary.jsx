@@ -27,7 +27,9 @@ export function AmountSummary({ caseRecord, trend }) {
             amountYen={amounts.latestAmountYen}
             variant={hasAgreement ? 'heading' : 'display'}
           />
-          {priceBasis && <CaptionText>{priceBasis}</CaptionText>}
+          {priceBasis && trend.length > 0 && (
+            <CaptionText>{priceBasis}</CaptionText>
+          )}
         </InlineRow>
       </LabeledValue>
       <Separator />

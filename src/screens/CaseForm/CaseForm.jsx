@@ -1,6 +1,5 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton';
 import { useUserAction } from '../../components/feedback/useUserAction';
@@ -9,6 +8,7 @@ import { FormTextInput } from '../../components/form/FormTextInput';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { OptionalFields } from '../../components/form/OptionalFields';
 import { SuggestionChips } from '../../components/form/SuggestionChips';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { IconLabel } from '../../components/IconLabel';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { ConfirmDeletionSheet } from '../../components/sheets/ConfirmSheet';
@@ -32,9 +32,8 @@ export function CaseForm({
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const isSavedRef = useRef(false);
-  const form = useForm({
+  const form = useSchemaForm(caseSchema, {
     defaultValues: buildCaseFormValues(initialFields),
-    resolver: valibotResolver(caseSchema),
   });
   const { control } = form;
 

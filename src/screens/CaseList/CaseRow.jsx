@@ -64,7 +64,7 @@ export function CaseRow({ row }) {
       </AppText>
       <InlineRow isSpread style={styles.bottomLine}>
         <IconLabel icon="clock-outline">{dateText}</IconLabel>
-        <InlineRow>
+        <InlineRow style={styles.amount}>
           {amountLabel && <CaptionText>{amountLabel}</CaptionText>}
           <AmountText amountYen={row.latestAmountYen} />
         </InlineRow>
@@ -81,5 +81,6 @@ export function CaseRow({ row }) {
 const styles = StyleSheet.create({
   topLine: { marginBottom: spacingScale.xs },
   bottomLine: { marginTop: 6 },
+  amount: { marginLeft: 'auto' },
   priceBasis: { alignItems: 'flex-end' },
 });

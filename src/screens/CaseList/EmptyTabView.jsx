@@ -26,7 +26,7 @@ export function EmptyTabView({ filter, tabCounts, onSelectTab }) {
           message={t(`caseList.emptyFilter.${lastSpeaker}`)}
         >
           <AppButton
-            variant="secondary"
+            variant="outlined"
             label={t('caseList.clearFilter')}
             onPress={() => onSelectTab(tab)}
           />
@@ -60,7 +60,7 @@ export function EmptyTabView({ filter, tabCounts, onSelectTab }) {
       {matchingTabs.map(matchingTab => (
         <AppButton
           key={matchingTab}
-          variant="secondary"
+          variant="outlined"
           label={t('caseList.showMatches', {
             count: tabCounts[matchingTab],
             tab: t(`caseList.tab.${matchingTab}`),

@@ -31,7 +31,7 @@ export function DatabaseErrorScreen({ error, onRetry }) {
           style={styles.button}
         />
         <AppButton
-          variant="secondary"
+          variant="outlined"
           icon="backup-restore"
           label={t('restore.title')}
           onPress={() => navigation.navigate('Restore')}

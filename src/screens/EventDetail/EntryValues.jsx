@@ -44,6 +44,7 @@ export function EntryValues({ entry, priceBasis }) {
           <AmountText
             amountYen={effective.amountYen}
             variant="display"
+            color={isVoid ? 'textSecondary' : 'textPrimary'}
             isStruck={isVoid}
           />
           {effective.amountYen !== original.amountYen && (

@@ -40,7 +40,7 @@ export function EventAmountField({ control, detail, target, autoFocus }) {
       control={control}
       name="amount"
       label={t('record.field.amountYen')}
-      priceBasis={detail.caseRecord.priceBasis}
+      labelNote={detail.caseRecord.priceBasis}
       isLarge
       autoFocus={autoFocus}
       describeAmount={describeDifference}

@@ -1,7 +1,6 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/AppButton';
 import {
@@ -12,6 +11,7 @@ import { useUserAction } from '../../components/feedback/useUserAction';
 import { DraftFormLoader } from '../../components/form/DraftFormLoader';
 import { LeaveGuard } from '../../components/form/LeaveGuard';
 import { useFormDraft } from '../../components/form/useFormDraft';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useScreenTitle } from '../../components/useScreenTitle';
@@ -32,6 +32,8 @@ import { CorrectionFields } from './CorrectionFields';
 import { EarlierAttachmentsField } from './EarlierAttachmentsField';
 import { buildCopyError, useAttachFiles } from './useAttachFiles';
 import { useChooseCorrectionTarget } from './useChooseCorrectionTarget';
+
+const CROSS_FIELD_NAMES = ['body', 'correctsEventId', 'attachments'];
 
 export function EventFormScreen({ route }) {
   const { caseId, correctsEventId } = route.params;
@@ -59,9 +61,9 @@ function EventForm({ detail, draft, correctsEventId }) {
   const [defaultValues] = useState(
     () => draft?.values ?? buildInitialValues(detail, correctsEventId, clock),
   );
-  const form = useForm({
+  const form = useSchemaForm(createEventSchema({ clock, entries }), {
+    crossFieldNames: CROSS_FIELD_NAMES,
     defaultValues,
-    resolver: valibotResolver(createEventSchema({ clock, entries })),
   });
   const { control } = form;
   const [targetId, isVoid] = useWatch({

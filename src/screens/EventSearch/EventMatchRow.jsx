@@ -8,7 +8,6 @@ import { Surface } from '../../components/Surface';
 import { TonePill } from '../../components/TonePill';
 import { findMatchExcerpt } from '../../domain/searchExcerpt';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinDetails } from '../../i18n/joinText';
 import { createThemedStyles, spacingScale } from '../../theme';
 import { getEventIcon } from '../../theme/recordIcons';
 
@@ -45,9 +44,12 @@ export function EventMatchRow({ row }) {
           </AppText>
         </View>
       )}
-      <CaptionText numberOfLines={2}>
-        {joinDetails([`#${row.caseNumber} ${row.caseName}`, row.partnerName])}
-      </CaptionText>
+      <View>
+        <CaptionText variant="captionStrong" numberOfLines={1}>
+          #{row.caseNumber} {row.caseName}
+        </CaptionText>
+        <CaptionText numberOfLines={1}>{row.partnerName}</CaptionText>
+      </View>
     </Surface>
   );
 }
