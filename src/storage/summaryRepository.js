@@ -11,10 +11,13 @@ export const LIST_COLUMNS = `caseNumber, caseId, name, partnerName, priceBasis,
   status, hasAgreement, lastActivityAt, lastEventAt, lastEventUtcOffsetMinutes,
   lastSpeaker, latestAmountYen`;
 
-/** Recomputes the case's summary from its rows, and returns the case. */
-export async function refreshCaseSummary(transaction, caseId) {
+/**
+ * Recomputes the case's summary from its rows, and returns the case. A caller
+ * that has already read the case's `currentEntries` can pass them.
+ */
+export async function refreshCaseSummary(transaction, caseId, currentEntries) {
   const caseRecord = await getCase(transaction, caseId);
-  const entries = await listEntries(transaction, caseId);
+  const entries = currentEntries ?? (await listEntries(transaction, caseId));
   const summary = buildCaseSummary(caseRecord, entries);
   await replaceRow(transaction, 'case_summaries', summary);
   return caseRecord;
@@ -47,11 +50,13 @@ export function listCaseSummaries(
 /** The number of cases that match `searchText`, keyed by tab. */
 export async function countCasesByTab(executor, searchText = '') {
   const search = buildSearchCondition(searchText);
-  const rows = await executor.execute(
-    `SELECT tab, count(*) AS caseCount FROM case_summaries
-     WHERE ${search.sql} GROUP BY tab`,
-    search.parameters,
-  );
+  // The stored totals keep start-up from scanning every summary.
+  const sql =
+    search.parameters.length === 0
+      ? 'SELECT tab, caseCount FROM tab_counts'
+      : `SELECT tab, count(*) AS caseCount FROM case_summaries
+         WHERE ${search.sql} GROUP BY tab`;
+  const rows = await executor.execute(sql, search.parameters);
   return Object.fromEntries(
     CASE_TABS.map(tab => [
       tab,

@@ -6,7 +6,7 @@ import {
 } from '../../test/builders';
 import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import { buildCaseFormValues } from '../domain/caseForm';
-import { editCase, endCase } from '../services/cases';
+import { deleteCase, editCase, endCase } from '../services/cases';
 import { openDataStore } from '../services/openDataStore';
 import {
   countCasesByTab,
@@ -207,6 +207,13 @@ describe('countCasesByTab', () => {
       );
     },
   );
+
+  it('stops counting a deleted case', async () => {
+    await createTestCase(dataStore);
+    await deleteCase(dataStore, (await createTestCase(dataStore)).id);
+
+    expect((await countCasesByTab(dataStore.database)).inDiscussion).toBe(1);
+  });
 });
 
 describe('listPartnerSuggestions', () => {

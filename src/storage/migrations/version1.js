@@ -137,14 +137,33 @@ const DERIVED_TABLES = [
   `CREATE INDEX case_summaries_by_activity
     ON case_summaries (tab, lastActivityAt, caseNumber, lastSpeaker, searchKey)`,
 
+  `CREATE TABLE tab_counts (
+    tab TEXT PRIMARY KEY,
+    caseCount INTEGER NOT NULL
+  ) STRICT`,
+
+  // The rows are stored in result order, so a search is one sequential scan.
   `CREATE TABLE event_search (
-    eventId TEXT PRIMARY KEY REFERENCES events (id),
+    eventId TEXT NOT NULL UNIQUE REFERENCES events (id),
     effectiveEventId TEXT NOT NULL,
     occurredAt INTEGER NOT NULL,
     attachmentNamesJson TEXT NOT NULL,
-    searchKey TEXT NOT NULL
-  ) STRICT`,
-  'CREATE INDEX event_search_by_time ON event_search (occurredAt, eventId)',
+    searchKey TEXT NOT NULL,
+    PRIMARY KEY (occurredAt, eventId)
+  ) STRICT, WITHOUT ROWID`,
+];
+
+// A summary is only ever replaced, which is a delete and an insert.
+const TAB_COUNT_TRIGGERS = [
+  `CREATE TRIGGER case_summaries_increment_count AFTER INSERT ON case_summaries
+    BEGIN
+      INSERT INTO tab_counts VALUES (NEW.tab, 1)
+      ON CONFLICT DO UPDATE SET caseCount = caseCount + 1;
+    END`,
+  `CREATE TRIGGER case_summaries_decrement_count AFTER DELETE ON case_summaries
+    BEGIN
+      UPDATE tab_counts SET caseCount = caseCount - 1 WHERE tab = OLD.tab;
+    END`,
 ];
 
 function buildTrigger({ name, operation, table, condition = 'TRUE', message }) {
@@ -201,6 +220,7 @@ const CORRECTION_TARGET_TRIGGER = buildTrigger({
 export const version1 = [
   ...TABLES,
   ...DERIVED_TABLES,
+  ...TAB_COUNT_TRIGGERS,
   ...INSERT_ONLY_TRIGGERS,
   ...TERMINAL_CASE_TRIGGERS,
   CORRECTION_TARGET_TRIGGER,
