@@ -17,7 +17,10 @@ export async function addEvent(dataStore, { caseId, values }) {
   async function writeEvent(transaction, caseRecord, instant) {
     const schema = createEventSchema({
       clock,
-      entries: await listEntries(transaction, caseId),
+      // Only a correction refers to other entries.
+      entries: values.isCorrection
+        ? await listEntries(transaction, caseId)
+        : [],
     });
     const { event, attachments } = parseFormValues(schema, values);
     for (const attachment of attachments) {
@@ -41,6 +44,7 @@ export async function addEvent(dataStore, { caseId, values }) {
     await updateCase(transaction, caseRecord, { status }, instant);
     await refreshEventSearchRow(transaction, findEntry(entries, eventId));
     await deleteDraft(transaction, caseId, 'event');
+    return { currentEntries: entries };
   }
 
   await runCaseAction(dataStore, { caseId, action: 'addEvent' }, writeEvent);

@@ -6,14 +6,15 @@ import { refreshCaseSummary } from '../storage/summaryRepository';
 
 /**
  * Runs `write(transaction, instant)` and refreshes what is derived from the
- * case, in one transaction. Returns the case as it then is.
+ * case, in one transaction. Returns the case as it then is. A `write` that has
+ * read the resulting entries can return `{ currentEntries }` for reuse.
  */
 export function runCaseWrite({ database, platform }, caseId, write) {
   return database.runTransaction(async transaction => {
     const instant = getCurrentInstant(platform.clock);
-    await write(transaction, instant);
+    const result = await write(transaction, instant);
     await markChangedSinceBackup(transaction, instant.epochMs);
-    return refreshCaseSummary(transaction, caseId);
+    return refreshCaseSummary(transaction, caseId, result?.currentEntries);
   });
 }
 
@@ -22,6 +23,6 @@ export function runCaseAction(dataStore, { caseId, action }, write) {
   return runCaseWrite(dataStore, caseId, async (transaction, instant) => {
     const caseRecord = await getCase(transaction, caseId);
     assertActionAllowed(action, caseRecord);
-    await write(transaction, caseRecord, instant);
+    return write(transaction, caseRecord, instant);
   });
 }
