@@ -21,7 +21,10 @@ export function formatInOffset(epochMs, utcOffsetMinutes, pattern) {
 
 export function formatUtcOffset(utcOffsetMinutes) {
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
-  const duration = formatInOffset(0, Math.abs(utcOffsetMinutes), TIME_PATTERN);
+  const minutes = Math.abs(utcOffsetMinutes);
+  const duration = [minutes / 60, minutes % 60]
+    .map(part => String(Math.floor(part)).padStart(2, '0'))
+    .join(':');
   return `UTC${sign}${duration}`;
 }
 

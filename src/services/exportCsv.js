@@ -2,7 +2,7 @@ import { formatFileTimestamp, getCurrentInstant } from '../domain/time';
 import { listTimelineRows } from '../domain/timeline';
 import { buildCsvColumns } from '../reports/csv/csvColumns';
 import { openCsvWriter } from '../reports/csv/csvWriter';
-import { findAgreement } from '../storage/agreementRepository';
+import { listTerms } from '../storage/agreementRepository';
 import { countCases, listExportCases } from '../storage/caseExportRepository';
 import { listEntries } from '../storage/eventRepository';
 import { writeExportFile } from './writeExportFile';
@@ -71,6 +71,6 @@ async function listTermItems(reader, caseRow) {
   if (!caseRow.hasAgreement) {
     return [];
   }
-  const { terms } = await findAgreement(reader, caseRow.id);
+  const terms = await listTerms(reader, caseRow.agreementId);
   return terms.map(term => ({ term, caseRow }));
 }

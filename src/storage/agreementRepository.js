@@ -9,11 +9,14 @@ export async function findAgreement(executor, caseId) {
   if (!agreement) {
     return null;
   }
-  const terms = await executor.execute(
+  return { ...agreement, terms: await listTerms(executor, agreement.id) };
+}
+
+export function listTerms(executor, agreementId) {
+  return executor.execute(
     'SELECT * FROM agreed_terms WHERE agreementId = ? ORDER BY "order"',
-    [agreement.id],
+    [agreementId],
   );
-  return { ...agreement, terms };
 }
 
 export async function insertAgreement(transaction, { terms, ...agreement }) {

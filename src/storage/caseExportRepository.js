@@ -15,7 +15,8 @@ export function listExportCases(executor, cursor = null) {
   return executor.execute(
     `SELECT cases.*, source.caseNumber AS sourceCaseNumber, hasAgreement,
        lastEventAt, lastEventUtcOffsetMinutes, lastSpeaker, latestAmountYen,
-       agreedOn, effectiveOn, ourConfirmer, theirConfirmer
+       agreements.id AS agreementId, agreedOn, effectiveOn, ourConfirmer,
+       theirConfirmer
      FROM cases
      CROSS JOIN case_summaries ON case_summaries.caseId = cases.id
      LEFT JOIN agreements ON agreements.caseId = cases.id

@@ -4,7 +4,7 @@ import { markup } from './markup';
 
 /** The translator, the formatter and the wording that the sections share. */
 export function createTemplateContext(report, { language, clock }) {
-  const t = getTranslator(language);
+  const t = memoizeLabels(getTranslator(language));
   const formatter = createFormatter(language, clock);
   const labelSeparator = t('report.labelSeparator');
 
@@ -50,4 +50,11 @@ export function createTemplateContext(report, { language, clock }) {
     renderAmount,
     renderPriceBasis,
   };
+}
+
+// Every row repeats the same labels, and i18next resolves a key at each call.
+function memoizeLabels(translate) {
+  const labelByKey = {};
+  return (key, options) =>
+    options ? translate(key, options) : (labelByKey[key] ??= translate(key));
 }
