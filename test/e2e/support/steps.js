@@ -169,3 +169,35 @@ export async function waitForDraft(app, text) {
     }, text);
   await expect.poll(isStored).toBe(true);
 }
+
+/** Resets to an empty app, creates a case and opens its first event's form. */
+export async function openFirstEventForm(app) {
+  await app.openDataSet('empty');
+  await createCase(app, {
+    name: 'ばね座金 単価改定',
+    partnerName: '青葉機工',
+    personInCharge: '朝倉',
+  });
+  await app.pressButton('caseActions.addEvent.title');
+}
+
+/** Opens an attachment of a type that the preview's viewer downloads. */
+export async function downloadAttachment(app, seq, name) {
+  await openEvent(app, seq);
+  return captureDownload(app, () => app.getLiteralButton(name).click());
+}
+
+/** Starts in Settings, and returns the saved file. */
+export async function createBackup(app, password) {
+  await app.pressButton('backup.title');
+  await fillBackupPassword(app, password);
+  return captureDownload(app, () => app.pressButton('backup.title'));
+}
+
+/** Starts in Settings, and returns the shared file. */
+export async function exportSpreadsheet(app, table) {
+  await app.pressButton('spreadsheet.title');
+  return captureDownload(app, () =>
+    app.pressSheetButton(`spreadsheet.${table}.title`),
+  );
+}
