@@ -10,6 +10,10 @@ import { fillBackupPassword, submitRestorePassword } from '../support/steps';
 const PASSWORD = 'correct horse';
 const SLOW_ARCHIVE_STUB = { path: 'archiver.createArchive', isDeferred: true };
 const CANCELLED_SAVE_STUB = { path: 'filePicker.saveFile', result: false };
+const FAILED_SAVE_STUB = {
+  path: 'filePicker.saveFile',
+  error: { message: 'The destination is read-only' },
+};
 const SLOW_CHECK_STUB = { path: 'fileStore.hashFile', isDeferred: true };
 const SLOW_COMMIT_STUB = { path: 'openDatabase', isDeferred: true };
 const FAILED_COMMIT_STUB = {
@@ -62,6 +66,10 @@ async function visitBackupCreation(app, recordState) {
       await recordState('backup-progress', 'backup.creating');
     });
     await recordState('backup-not-saved', 'backup.unsaved.title');
+  });
+  await runWithStub(app, FAILED_SAVE_STUB, async () => {
+    await app.pressButton('backup.unsaved.action');
+    await recordState('backup-save-failed', 'backup.saveFailed');
   });
   const backupFile = await captureDownload(app, () =>
     app.pressButton('backup.unsaved.action'),

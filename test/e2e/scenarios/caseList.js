@@ -34,7 +34,7 @@ export async function visitEventSearch(app, recordState) {
 
   await searchCases(app, INPUT_TEXTS[app.language].eventQuery);
   await app.pressButton('eventSearch.title');
-  await recordState('event-search-results', app.getLiteralText(/^#\d+ .+ · /));
+  await recordState('event-search-results', app.getLiteralText(/^#\d+ \S/));
   await searchInput.fill('zzz');
   await recordState('event-search-no-results', 'eventSearch.noMatches');
   await searchInput.fill('');

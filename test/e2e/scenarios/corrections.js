@@ -8,6 +8,7 @@ import {
 import { INPUT_TEXTS, SAMPLE_CASE } from './inputs';
 
 const MISSING_FILE_STUB = { path: 'fileStore.hasPath', result: false };
+const LOS_ANGELES_STUB = { path: 'clock.getUtcOffsetMinutes', result: -480 };
 
 export async function visitCorrections(app, recordState) {
   const correctButton = app.getButton('eventDetail.correct');
@@ -20,6 +21,12 @@ export async function visitCorrections(app, recordState) {
     await recordState('event-detail-missing-file', 'attachments.missingTitle');
   });
   await app.dismissSheet();
+  await runWithStub(app, LOS_ANGELES_STUB, async () => {
+    await correctButton.click();
+    await app.getButton('eventForm.correction.save').waitFor();
+    await recordState('correction-other-time-zone', app.getLiteralText('UTC'));
+    await app.pressButton('common.close');
+  });
   await app.pressButton('common.back');
 
   await openEvent(app, 4);

@@ -1,3 +1,4 @@
+import { FULL_DISK_STUB, runWithStub } from '../support/platformStubs';
 import { discardForm, openCase } from '../support/steps';
 import { INPUT_TEXTS, SAMPLE_CASE } from './inputs';
 
@@ -22,7 +23,10 @@ export async function visitDrafts(app, recordState) {
 
   await app.pressButton('draft.resume');
   await recordState('draft-event-resumed', 'eventForm.event.save');
-  await app.fillFields({ body: '' });
+  await runWithStub(app, FULL_DISK_STUB, async () => {
+    await app.fillFields({ amountYen: '7300' });
+    await recordState('draft-save-failed', 'draft.saveFailed');
+  });
   await discardForm(app);
   await app.pressButton('common.back');
 }
