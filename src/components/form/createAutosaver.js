@@ -6,26 +6,33 @@ const AUTOSAVE_INTERVAL_MS = 400;
  */
 export function createAutosaver({ save, onError }) {
   let timeoutId = null;
-  let hasUnsavedChanges = false;
+  let revision = 0;
+  // The latest revision that was stored or cancelled. A running save is neither.
+  let settledRevision = 0;
   let hasReportedError = false;
 
-  function cancel() {
+  function stopTimer() {
     clearTimeout(timeoutId);
     timeoutId = null;
-    hasUnsavedChanges = false;
+  }
+
+  function cancel() {
+    stopTimer();
+    settledRevision = revision;
   }
 
   async function saveChanges() {
-    if (!hasUnsavedChanges) {
+    stopTimer();
+    if (settledRevision === revision) {
       return true;
     }
-    cancel();
+    const savedRevision = revision;
     try {
       await save();
+      settledRevision = Math.max(settledRevision, savedRevision);
       hasReportedError = false;
       return true;
     } catch (error) {
-      hasUnsavedChanges = true;
       if (!hasReportedError) {
         hasReportedError = true;
         onError(error);
@@ -35,7 +42,7 @@ export function createAutosaver({ save, onError }) {
   }
 
   function schedule({ isErrorReported = hasReportedError } = {}) {
-    hasUnsavedChanges = true;
+    revision += 1;
     hasReportedError = isErrorReported;
     timeoutId ??= setTimeout(saveChanges, AUTOSAVE_INTERVAL_MS);
   }
