@@ -22,7 +22,10 @@ const reactNativeOptions = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/test/setup/mockModal.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/setup/configureTestingLibrary.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/setup/configureTestingLibrary.js',
+    '<rootDir>/test/setup/failOnConsoleOutput.js',
+  ],
 };
 
 const ADAPTER_TESTS = [

@@ -2,6 +2,6 @@
 // tree unmounts before createTestPlatform closes the database.
 import { configure } from '@testing-library/react-native';
 
-// Screens wait for real SQLite, files and sheet animations, which can take
+// A lazily imported component compiles on first use, which can take
 // longer than the default second on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });

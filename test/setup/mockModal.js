@@ -11,8 +11,12 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
       const hasClosed = previousProps.visible && !this.props.visible;
       if (hasClosed && Platform.OS === 'ios') {
         // A second commit lets the parents' effects run first, as on a device.
-        this.forceUpdate(() => this.props.onDismiss?.());
+        this.forceUpdate(() => this.reportDismissal());
       }
+    }
+
+    reportDismissal() {
+      this.props.onDismiss?.();
     }
   }
 

@@ -1,5 +1,5 @@
 import { createContext, useContext, useRef, useState } from 'react';
-import { spacingScale } from '../../theme';
+import { spacingScale } from '../../theme/tokens';
 
 // Null in a sheet, which lifts itself above the keyboard as a whole.
 export const FieldScrollerContext = createContext(null);
