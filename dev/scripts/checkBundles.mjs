@@ -22,7 +22,7 @@ const HERMESC_BY_HOST = {
 const DEVELOPMENT_SOURCE_PATTERN = /^(bench|dev|test)\/|^src\/.*\.test\./;
 const PACKAGE_NAME_PATTERN = /^node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
-function readJson(path) {
+function parseJsonFile(path) {
   return JSON.parse(readFileSync(path, 'utf8'));
 }
 
@@ -52,7 +52,7 @@ function buildBundle(platform, bundlePath) {
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${bundlePath}.assets`,
   ]);
-  return readJson(`${bundlePath}.map`).sources.map(source =>
+  return parseJsonFile(`${bundlePath}.map`).sources.map(source =>
     relative(PROJECT_DIRECTORY, source).replaceAll(sep, '/'),
   );
 }
@@ -85,7 +85,9 @@ function hasNativeCode(packageName) {
 
 // Autolinking sees direct dependencies only, so the bundled packages count too.
 function listNativePackages(sources) {
-  const { dependencies } = readJson(join(PROJECT_DIRECTORY, 'package.json'));
+  const { dependencies } = parseJsonFile(
+    join(PROJECT_DIRECTORY, 'package.json'),
+  );
   const packageNames = new Set([
     ...Object.keys(dependencies),
     ...sources.flatMap(source => PACKAGE_NAME_PATTERN.exec(source)?.[1] ?? []),

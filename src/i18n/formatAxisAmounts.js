@@ -14,6 +14,7 @@ const UNITS_BY_LANGUAGE = {
   ],
 };
 
+const MIN_ABBREVIATED_YEN = 10_000;
 const PLAIN_YEN = { size: 1, symbol: '' };
 
 /**
@@ -24,7 +25,7 @@ export function formatAxisAmounts(amounts, language) {
   const unit =
     UNITS_BY_LANGUAGE[language].find(
       ({ size }) =>
-        Math.max(...amounts) >= size &&
+        Math.max(...amounts) >= Math.max(size, MIN_ABBREVIATED_YEN) &&
         amounts.every(amountYen => amountYen % (size / 100) === 0),
     ) ?? PLAIN_YEN;
   return amounts.map(amountYen => {

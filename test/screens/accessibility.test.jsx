@@ -74,7 +74,7 @@ describe('every string is inside a Text', () => {
     expect(listBareStrings()).toEqual([]);
   });
 
-  it.failing('in the agreed terms', async () => {
+  it('in the agreed terms', async () => {
     await renderCaseDetail(addAgreement);
 
     expect(listBareStrings()).toEqual([]);

@@ -120,6 +120,16 @@ describe('after a failed copy', () => {
     expect(await app.listRows('events')).toHaveLength(1);
   });
 
+  it('saves the event once the file is picked again', async () => {
+    const { app, platform } = await renderEventForm();
+    await attachFiles(platform, { sizeBytes: 51 * MEGABYTE });
+
+    await attachFiles(platform, {});
+    await saveForm('Save event');
+
+    expect(await app.listRows('attachments')).toHaveLength(1);
+  });
+
   it('saves the event once the file is removed', async () => {
     const app = await saveWithFailedCopy();
 

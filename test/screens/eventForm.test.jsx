@@ -1,6 +1,12 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { addOffer, addOfferAndReply, renderCaseDetail } from '../app/scenarios';
+import { updatePreferences } from '../../src/services/settings';
+import {
+  addOffer,
+  addOfferAndReply,
+  renderCaseDetail,
+  renderCaseList,
+} from '../app/scenarios';
 import { getLabel, listEventNumbers } from '../app/screenContent';
 import {
   doubleTapButton,
@@ -35,6 +41,19 @@ describe('fast entry', () => {
     expect(getButton('Counterparty reply')).toHaveAccessibleName(
       /¥92,000, No. 2 · Counterparty · 8 Jan 2027, 09:30/,
     );
+  });
+
+  it('multiplies the amount by 10,000 with the 万 key in Japanese', async () => {
+    await renderCaseList(dataStore =>
+      updatePreferences(dataStore, { language: 'ja' }),
+    );
+    await pressButton(/案件 #1/);
+    await pressButton('記録を追加');
+    await enterText('提示金額', '8.5');
+
+    await pressButton('万');
+
+    expect(screen.getByText('¥85,000')).toBeOnTheScreen();
   });
 
   it('opens on our re-offer after their reply', async () => {

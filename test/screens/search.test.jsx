@@ -77,19 +77,16 @@ describe('searching cases', () => {
     expect(input).toBeOnTheScreen();
   });
 
-  it.failing(
-    'reloads the tab counts with the rows after a failed read',
-    async () => {
-      const { app } = await renderCaseList(addPartners);
-      const endFailures = app.failOperations(/FROM case_summaries/);
-      await searchCases('高橋');
-      endFailures();
+  it('reloads the tab counts with the rows after a failed read', async () => {
+    const { app } = await renderCaseList(addPartners);
+    const endFailures = app.failOperations(/FROM case_summaries/);
+    await searchCases('高橋');
+    endFailures();
 
-      await pressButton('Try again');
+    await pressButton('Try again');
 
-      expect(getButton('Show 1 match in Agreed')).toBeOnTheScreen();
-    },
-  );
+    expect(getButton('Show 1 match in Agreed')).toBeOnTheScreen();
+  });
 });
 
 describe('searching inside events', () => {

@@ -12,7 +12,7 @@ const X_BY_ALIGNMENT = {
   right: PAGE_WIDTH - MARGIN,
 };
 
-const LABELS = {
+const DOCUMENT_LABELS = {
   en: { total: 'Total, before tax', formatRecipient: name => `To ${name}` },
   ja: { total: '合計（税抜）', formatRecipient: name => `${name} 御中` },
 };
@@ -26,7 +26,7 @@ export function drawDocument({
   rows,
   language,
 }) {
-  const labels = LABELS[language];
+  const labels = DOCUMENT_LABELS[language];
   const canvas = document.createElement('canvas');
   canvas.width = PAGE_WIDTH * PIXELS_PER_POINT;
   canvas.height = PAGE_HEIGHT * PIXELS_PER_POINT;

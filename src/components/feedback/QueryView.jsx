@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -14,12 +15,21 @@ const SPINNER_DELAY_MS = 200;
 /** The loading or error state of `query`, or else `children(data)`. */
 export function QueryView({ query, children }) {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+
+  // A fault that fails `query` also fails the screen's other reads.
+  function refetchFailedQueries() {
+    queryClient.refetchQueries({
+      predicate: ({ state }) => state.status === 'error',
+    });
+  }
+
   if (query.isError) {
     return (
       <FailureView
         title={t('common.loadFailed')}
         error={query.error}
-        onRetry={query.refetch}
+        onRetry={refetchFailedQueries}
       />
     );
   }

@@ -6,7 +6,7 @@ import { formatAmountInput } from '../../domain/numberText';
 import { useFormatter, useLanguage } from '../../hooks/useFormatter';
 import { joinDetails } from '../../i18n/joinText';
 import { spacingScale } from '../../theme';
-import { AppText, CaptionText } from '../AppText';
+import { AppText } from '../AppText';
 import { ChoiceChip } from '../ChoiceChip';
 import { FormTextInput } from './FormTextInput';
 

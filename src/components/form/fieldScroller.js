@@ -1,7 +1,6 @@
 import { createContext, useContext, useRef, useState } from 'react';
 import { spacingScale } from '../../theme/tokens';
 
-// Null in a sheet, which lifts itself above the keyboard as a whole.
 export const FieldScrollerContext = createContext(null);
 
 /** The nearest scroll offset that shows `field`, or its top if it can't fit. */
@@ -53,13 +52,10 @@ export function useFieldVisibility() {
   const frameRef = useRef(null);
 
   function scrollIntoView() {
-    scroller?.scrollToField(frameRef.current);
+    scroller.scrollToField(frameRef.current);
   }
 
   function setHasFocus(hasFocus) {
-    if (!scroller) {
-      return;
-    }
     if (hasFocus) {
       scroller.focusedField = frameRef.current;
       scrollIntoView();
@@ -70,7 +66,7 @@ export function useFieldVisibility() {
 
   // A new line of text or an error message makes the field taller.
   function handleLayout() {
-    if (scroller?.focusedField === frameRef.current) {
+    if (scroller.focusedField === frameRef.current) {
       scrollIntoView();
     }
   }

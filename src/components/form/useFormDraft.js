@@ -73,8 +73,8 @@ export function useFormDraft(form, { caseId, kind, isResumed }) {
   }
 
   async function confirmLeave() {
-    if (phaseRef.current !== 'editing') {
-      return phaseRef.current === 'finished';
+    if (phaseRef.current === 'finished') {
+      return true;
     }
     const choice = await openSheet(MenuSheet, buildLeaveMenu(t));
     if (choice === 'keep') {

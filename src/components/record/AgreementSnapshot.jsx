@@ -44,7 +44,7 @@ export function AgreementSnapshot({
           />
         )}
         {priceBasis && <SnapshotField field="priceBasis" value={priceBasis} />}
-      </View>{' '}
+      </View>
     </View>
   );
 }

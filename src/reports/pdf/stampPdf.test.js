@@ -1,4 +1,5 @@
-import { decodePDFRawStream, PageSizes, PDFDocument } from 'pdf-lib';
+import { PageSizes, PDFDocument } from 'pdf-lib';
+import { listDrawnTexts } from '../../../test/app/listDrawnTexts';
 import { buildTokyoInstant } from '../../../test/builders';
 import { stampPdf } from './stampPdf';
 
@@ -13,19 +14,6 @@ async function stampTwoPages(audience) {
     instant: buildTokyoInstant('2027-04-01T08:30:59'),
   });
   return PDFDocument.load(base64, { updateMetadata: false });
-}
-
-// pdf-lib draws text in a standard font as `<hexadecimal ASCII> Tj`.
-function listDrawnTexts(page) {
-  const operators = page.node
-    .Contents()
-    .asArray()
-    .map(reference => page.doc.context.lookup(reference))
-    .map(stream => Buffer.from(decodePDFRawStream(stream).decode()))
-    .join('');
-  return Array.from(operators.matchAll(/<(\w+)> Tj/g), ([, hex]) =>
-    Buffer.from(hex, 'hex').toString(),
-  );
 }
 
 it('draws the header and the page number on every page', async () => {

@@ -1,4 +1,6 @@
 import { scaleLinear } from 'd3-scale';
+import { groupByKey } from '../../domain/collections';
+import { MINUTE_MS } from '../../domain/time';
 
 export const CHART_HEIGHT = 132;
 export const AXIS_FONT_SIZE = 12;
@@ -9,6 +11,7 @@ const POINT_INSET = 10;
 const TICK_COUNT = 2;
 const AXIS_CHARACTER_WIDTH = 7.5;
 const MAX_MARKER_COUNT = 40;
+const OVERLAP_DISTANCE = 3;
 
 /**
  * Positions the points of `trend` in a chart of `width`. `formatTicks` turns the
@@ -21,14 +24,14 @@ export function buildChartLayout(trend, width, formatTicks) {
   const labelLength = Math.max(...tickLabels.map(label => label.length));
   const plotLeft = (labelLength + 1) * AXIS_CHARACTER_WIDTH;
 
-  // With a single time, d3 maps every point to the middle of the range.
+  const times = listPlotTimes(trend);
   const timeScale = scaleLinear(
-    [trend[0].occurredAt, trend.at(-1).occurredAt],
+    [times[0], times.at(-1)],
     [plotLeft + POINT_INSET, width - POINT_INSET],
   );
-  const points = trend.map(point => ({
+  const points = trend.map((point, index) => ({
     ...point,
-    x: timeScale(point.occurredAt),
+    x: timeScale(times[index]),
     y: amountScale(point.amountYen),
   }));
 
@@ -40,6 +43,16 @@ export function buildChartLayout(trend, width, formatTicks) {
       y: amountScale(amountYen),
     })),
   };
+}
+
+/** Times are kept to the minute, so the points of one minute spread across it. */
+function listPlotTimes(trend) {
+  const pointsByMinute = groupByKey(trend, point => point.occurredAt);
+  return [...pointsByMinute.values()].flatMap(points =>
+    points.map(
+      (point, index) => point.occurredAt + (index / points.length) * MINUTE_MS,
+    ),
+  );
 }
 
 function buildAmountScale(amounts) {
@@ -74,7 +87,7 @@ export function findTappedPoint(points, tap, selectedId) {
     getDistance(right) < getDistance(left) ? right : left,
   );
   const candidates = points.filter(
-    ({ x, y }) => x === nearest.x && y === nearest.y,
+    ({ x, y }) => Math.hypot(x - nearest.x, y - nearest.y) < OVERLAP_DISTANCE,
   );
   const selectedIndex = candidates.findIndex(
     point => point.eventId === selectedId,

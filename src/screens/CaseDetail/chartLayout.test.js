@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../domain/time';
 import { formatAxisAmounts } from '../../i18n/formatAxisAmounts';
 import {
   buildChartLayout,
@@ -9,11 +10,11 @@ import {
 // The chart's width on a screen 320 points wide.
 const WIDTH = 256;
 
-function buildLayout(amounts, times = amounts.map((_, index) => index)) {
+function buildLayout(amounts, days = amounts.map((_, index) => index)) {
   const trend = amounts.map((amountYen, index) => ({
     eventId: `event-${index}`,
     speaker: index % 2 === 0 ? 'us' : 'counterparty',
-    occurredAt: times[index],
+    occurredAt: days[index] * DAY_MS,
     amountYen,
   }));
   return buildChartLayout(trend, WIDTH, tickAmounts =>
@@ -29,9 +30,9 @@ describe.each([
   ['equal times', [100, 200], [5, 5]],
   ['adjacent 12-digit amounts', [999_999_999_998, 999_999_999_999]],
   ['the whole range', [0, 999_999_999_999]],
-])('with %s', (_, amounts, times) => {
+])('with %s', (_, amounts, days) => {
   it('keeps every point inside the plot', () => {
-    const { points, plotLeft } = buildLayout(amounts, times);
+    const { points, plotLeft } = buildLayout(amounts, days);
 
     for (const { x, y } of points) {
       expect(x).toBeGreaterThan(plotLeft);
@@ -42,7 +43,7 @@ describe.each([
   });
 
   it('labels the axis with at least two amounts, all distinct', () => {
-    const labels = buildLayout(amounts, times).ticks.map(tick => tick.label);
+    const labels = buildLayout(amounts, days).ticks.map(tick => tick.label);
 
     expect(labels.length).toBeGreaterThanOrEqual(2);
     expect(new Set(labels).size).toBe(labels.length);
@@ -53,6 +54,12 @@ it('spaces points by time, not by index', () => {
   const [first, second, third] = buildLayout([1, 2, 3], [0, 1, 10]).points;
 
   expect((second.x - first.x) / (third.x - first.x)).toBeCloseTo(0.1);
+});
+
+it('draws the points of one minute from left to right', () => {
+  const [first, second] = buildLayout([135, 122], [5, 5]).points;
+
+  expect(second.x).toBeGreaterThan(first.x);
 });
 
 it('draws a larger amount higher', () => {
@@ -85,7 +92,7 @@ describe('findTappedPoint', () => {
   });
 
   it('cycles through coinciding points', () => {
-    const { points } = buildLayout([130, 130], [5, 5]);
+    const { points } = buildLayout([130, 130, 125], [5, 5, 20]);
 
     expect(findTappedPoint(points, points[0], 'event-0')).toBe(points[1]);
     expect(findTappedPoint(points, points[0], 'event-1')).toBe(points[0]);

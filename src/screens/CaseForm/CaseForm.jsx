@@ -51,8 +51,8 @@ export function CaseForm({
   );
 
   function confirmLeave() {
-    if (isSavedRef.current || isSaving) {
-      return isSavedRef.current;
+    if (isSavedRef.current) {
+      return true;
     }
     return openSheet(ConfirmDeletionSheet, {
       title: t('caseForm.leaveTitle'),

@@ -26,8 +26,16 @@ export function useAttachFiles(form) {
   const checkFreeSpace = useCheckFreeSpace();
 
   const attachmentImport = useImportAttachments(attachment => {
-    const attachments = [...form.getValues('attachments'), attachment];
-    form.setValue('attachments', attachments, { shouldDirty: true });
+    // Picking a file again replaces its failed copy.
+    const otherAttachments = form
+      .getValues('attachments')
+      .filter(
+        ({ errorCode, originalName }) =>
+          !errorCode || originalName !== attachment.originalName,
+      );
+    form.setValue('attachments', [...otherAttachments, attachment], {
+      shouldDirty: true,
+    });
     if (attachment.errorCode) {
       const title = t('attachments.copyFailed', {
         name: attachment.originalName,
@@ -57,7 +65,8 @@ export function useAttachFiles(form) {
     Keyboard.dismiss();
     const pickedFiles = await filePicker.pickFiles({ allowMultiple: true });
     const attachmentCount =
-      form.getValues('attachments').length + pickedFiles.length;
+      form.getValues('attachments').filter(file => !file.errorCode).length +
+      pickedFiles.length;
     if (attachmentCount > MAX_ATTACHMENT_COUNT) {
       throw new AppError(
         'tooManyAttachments',
