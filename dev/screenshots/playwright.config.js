@@ -3,8 +3,7 @@ const { defineConfig } = require('@playwright/test');
 const baseConfig = require('../../playwright.config');
 
 const ROOT_DIRECTORY = resolve(__dirname, '../..');
-const { port } = new URL(baseConfig.use.baseURL);
-const VITE_ARGUMENTS = `--config dev/vite.config.mjs --outDir ../test-results/build-${port}`;
+const [buildServer] = baseConfig.webServer;
 
 const LOCALES = { en: 'en-US', ja: 'ja-JP' };
 const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
@@ -39,12 +38,6 @@ module.exports = defineConfig({
   fullyParallel: true,
   timeout: 300_000,
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
-  webServer: {
-    // A production build loads and renders faster than the dev server's modules.
-    command: `npx vite build ${VITE_ARGUMENTS} --emptyOutDir --logLevel error && npx vite preview ${VITE_ARGUMENTS} --port ${port} --strictPort`,
-    cwd: ROOT_DIRECTORY,
-    url: baseConfig.use.baseURL,
-    timeout: 120_000,
-  },
+  webServer: buildServer,
   projects: [...phoneProjects, buildProject('en', 'light', TABLET)],
 });

@@ -7,7 +7,7 @@ import { CaptionText } from './AppText';
 export function IconLabel({ icon, tone, style, ...textProps }) {
   return (
     <View style={[styles.row, style]}>
-      <AppIcon name={icon} size={15} tone={tone} />
+      <AppIcon name={icon} size={15} tone={tone} style={styles.icon} />
       <CaptionText tone={tone} {...textProps} />
     </View>
   );
@@ -15,9 +15,10 @@ export function IconLabel({ icon, tone, style, ...textProps }) {
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
     flexDirection: 'row',
     flexShrink: 1,
     gap: spacingScale.xs,
   },
+  // Centres the icon on the first line of the caption.
+  icon: { marginTop: 1.5 },
 });

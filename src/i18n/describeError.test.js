@@ -34,6 +34,6 @@ it('quotes a native error, whose code is not one of ours', () => {
   const error = Object.assign(new Error('disk I/O error'), { code: 'EIO' });
 
   expect(describeError(t, error)).toBe(
-    'Try again. The device reported: disk I/O error',
+    'The device reported “disk I/O error”. Try again.',
   );
 });

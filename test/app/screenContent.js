@@ -19,7 +19,7 @@ function listLabelNumbers(pattern) {
 
 /** The numbers of the mounted rows of the case list. */
 export function listCaseNumbers() {
-  return listLabelNumbers(/, Case #(\d+),/);
+  return listLabelNumbers(/^Case #(\d+),/);
 }
 
 /** The numbers of the mounted rows of the timeline. */

@@ -77,7 +77,7 @@ export function attachFiles(platform, ...files) {
 }
 
 export function openCase(caseNumber = 1) {
-  return pressButton(new RegExp(`, Case #${caseNumber},`));
+  return pressButton(new RegExp(`^Case #${caseNumber},`));
 }
 
 export function openEvent(seq) {

@@ -40,7 +40,6 @@ for (const scenario of SCENARIOS) {
       colorSchemes.reverse();
     });
 
-    test.fail(true, 'Sheets have no name, and row names reorder their text');
     expect(violations).toEqual([]);
   });
 }

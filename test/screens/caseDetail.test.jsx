@@ -97,7 +97,7 @@ describe('the timeline', () => {
     await renderCaseDetail(addMixedHistory);
 
     expect(getButton('下限124円')).toHaveAccessibleName(
-      /Internal check, ¥124, .*Internal · 5 Oct 2026, 10:00, 1 file/,
+      /Internal check, ¥124, .*Internal · 5 Oct 2026, 10:00, 下限124円, 1 file/,
     );
   });
 

@@ -9,7 +9,7 @@ export function ReasonList({ reasons }) {
     <View style={styles.list}>
       {reasons.map((reason, index) => (
         <View key={index} style={styles.row}>
-          <AppIcon name="alert-circle-outline" size={19} tone="amber" />
+          <AppIcon name="alert-circle-outline" tone="amber" />
           <AppText variant="small" color="textBody">
             {reason}
           </AppText>
@@ -21,5 +21,5 @@ export function ReasonList({ reasons }) {
 
 const styles = StyleSheet.create({
   list: { gap: spacingScale.sm },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacingScale.sm },
+  row: { flexDirection: 'row', gap: spacingScale.sm },
 });

@@ -15,6 +15,7 @@ import {
 import Modal from 'react-native-modal';
 import { useIsMotionReduced, useThemeColors } from '../../theme';
 import { SheetContainer } from './SheetContainer';
+import { SHEET_TITLE_ID } from './SheetLayout';
 
 const SLIDE_ANIMATION = {
   animationInTiming: 260,
@@ -105,6 +106,7 @@ export function SheetHost({ children }) {
       <Modal
         {...(isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION)}
         {...dismissalProps}
+        aria-labelledby={SHEET_TITLE_ID}
         isVisible={isVisible}
         onModalShow={handleShow}
         onBackButtonPress={() => closeSheet()}

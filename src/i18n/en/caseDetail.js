@@ -1,4 +1,5 @@
 export const caseDetail = {
+  untitled: 'Case',
   started: 'Started {{date}}',
   ourLatest: 'Our latest',
   theirLatest: 'Their latest',

@@ -59,5 +59,5 @@ export const errors = {
   caseNotFound: 'This case no longer exists',
   storageFull: 'This device is out of storage. Free some space and try again',
   pdfTimeout: 'Creating the PDF took too long. Try again',
-  unexpected: 'Try again. The device reported: {{message}}',
+  unexpected: 'The device reported “{{message}}”. Try again.',
 };

@@ -47,6 +47,7 @@ export const eventForm = {
 
 export const eventDetail = {
   title: 'Event No. {{seq}}',
+  untitled: 'Event',
   correct: 'Correct this event',
   history: 'Correction history',
   original: 'Original · No. {{seq}}',

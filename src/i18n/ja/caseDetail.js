@@ -1,4 +1,5 @@
 export const caseDetail = {
+  untitled: '案件',
   started: '{{date}} 開始',
   ourLatest: '当社の最新',
   theirLatest: '先方の最新',

@@ -59,5 +59,6 @@ export const errors = {
   storageFull:
     '端末の空き容量が不足しています。空きを作ってから、もう一度お試しください',
   pdfTimeout: 'PDFの作成が時間内に終わりませんでした。もう一度お試しください',
-  unexpected: 'もう一度お試しください。端末からの報告：{{message}}',
+  unexpected:
+    '端末でエラーが発生しました（{{message}}）。もう一度お試しください。',
 };

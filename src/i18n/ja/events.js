@@ -47,6 +47,7 @@ export const eventForm = {
 
 export const eventDetail = {
   title: '記録 No. {{seq}}',
+  untitled: '記録',
   correct: 'この記録を訂正',
   history: '訂正履歴',
   original: '元の記録 · No. {{seq}}',

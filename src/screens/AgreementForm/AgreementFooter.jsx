@@ -8,21 +8,20 @@ import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import { usePlatform } from '../../hooks/usePlatform';
 
 const MAX_REASON_COUNT = 3;
-const LARGE_FONT_SCALE = 1.5;
+const SCREEN_HEIGHT_PER_REASON = 240;
 
 /** Confirm, disabled under the reasons that it can't be pressed yet. */
 export function AgreementFooter({ control, isSaving, onConfirm }) {
   const { t } = useTranslation();
   const { clock } = usePlatform();
-  const { fontScale } = useWindowDimensions();
-  const isSpaceShort = useIsKeyboardVisible() || fontScale >= LARGE_FONT_SCALE;
+  const reasonCount = useReasonCount();
   const issues = useWatch({
     control,
     compute: values => listAgreementIssues(values, clock),
   });
 
   const reasons = issues
-    .slice(0, isSpaceShort ? 1 : MAX_REASON_COUNT)
+    .slice(0, reasonCount)
     .map(({ errorCode, termNumber }) => {
       const reason = t(`errors.${errorCode}`);
       return termNumber
@@ -47,4 +46,15 @@ export function AgreementFooter({ control, isSaving, onConfirm }) {
       />
     </>
   );
+}
+
+/** How many reasons fit while leaving most of the screen to the form. */
+function useReasonCount() {
+  const { height, fontScale } = useWindowDimensions();
+  const fittingCount = Math.floor(
+    height / fontScale / SCREEN_HEIGHT_PER_REASON,
+  );
+  return useIsKeyboardVisible()
+    ? 1
+    : Math.max(1, Math.min(fittingCount, MAX_REASON_COUNT));
 }

@@ -32,6 +32,15 @@ export function AmountSummary({ caseRecord, trend }) {
           )}
         </InlineRow>
       </LabeledValue>
+      {trend.length > 0 && <SideAmounts amounts={amounts} />}
+    </Surface>
+  );
+}
+
+function SideAmounts({ amounts }) {
+  const { t } = useTranslation();
+  return (
+    <>
       <Separator />
       <InlineRow isSpread style={styles.sides}>
         <SideAmount
@@ -49,7 +58,7 @@ export function AmountSummary({ caseRecord, trend }) {
           amountYen={amounts.differenceYen}
         />
       </InlineRow>
-    </Surface>
+    </>
   );
 }
 

@@ -12,7 +12,11 @@ export function CaseDetailScreen({ route }) {
   const { caseId, savedEventId } = route.params;
   const query = useCaseDetail(caseId);
   const caseNumber = query.data?.caseRecord.caseNumber;
-  useScreenTitle(caseNumber ? t('record.caseTitle', { caseNumber }) : '');
+  useScreenTitle(
+    caseNumber
+      ? t('record.caseTitle', { caseNumber })
+      : t('caseDetail.untitled'),
+  );
   return (
     <QueryView query={query}>
       {detail => (

@@ -9,6 +9,9 @@ import { PillLink } from '../../components/TonePill';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacingScale } from '../../theme';
 
+// A longer name takes a smaller size, so that it doesn't fill the screen.
+const MAX_TITLE_LENGTH = 48;
+
 export function CaseIdentity({ detail }) {
   const { t } = useTranslation();
   const { formatCalendarDate } = useFormatter();
@@ -28,7 +31,13 @@ export function CaseIdentity({ detail }) {
           />
         ))}
       </InlineRow>
-      <AppText role="heading" variant="title" selectable>
+      <AppText
+        role="heading"
+        variant={
+          caseRecord.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'
+        }
+        selectable
+      >
         {caseRecord.name}
       </AppText>
       <AppText color="textBody" selectable>

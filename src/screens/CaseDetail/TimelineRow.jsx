@@ -101,7 +101,10 @@ function RowContent({ description }) {
       {(attachmentCount > 0 || contactChannel) && (
         <InlineRow style={styles.pills}>
           {attachmentCount > 0 && (
-            <TonePill icon="paperclip" label={attachmentCount} />
+            <TonePill
+              icon="paperclip"
+              label={t('common.fileCount', { count: attachmentCount })}
+            />
           )}
           {contactChannel && (
             <TonePill
@@ -121,13 +124,13 @@ function buildSpokenText(t, { formatYen }, description) {
     description.title,
     amountYen !== undefined && formatYen(amountYen),
     description.caption,
-    description.link?.label,
-    ...description.replacedValues.map(value =>
-      t('timeline.originalValue', { value }),
+    ...description.replacedValues.map(
+      value => `${value} ${t('timeline.original')}`,
     ),
-    contactChannel && t(`record.contactChannel.${contactChannel}`),
-    attachmentCount > 0 && t('common.fileCount', { count: attachmentCount }),
     description.text,
+    attachmentCount > 0 && t('common.fileCount', { count: attachmentCount }),
+    contactChannel && t(`record.contactChannel.${contactChannel}`),
+    description.link?.label,
   ]);
 }
 

@@ -30,11 +30,11 @@ export function CaseRow({ row }) {
     hasAmount && row.hasAgreement ? t('record.field.lastOffered') : null;
   const priceBasis = hasAmount ? row.priceBasis : null;
   const spokenText = joinSpokenText(t, [
+    t('record.caseTitle', { caseNumber: row.caseNumber }),
+    lastSpeakerText,
+    t(`record.status.${getDisplayStatus(row)}`),
     row.name,
     row.partnerName,
-    t('record.caseTitle', { caseNumber: row.caseNumber }),
-    t(`record.status.${getDisplayStatus(row)}`),
-    lastSpeakerText,
     dateText,
     amountLabel,
     formatYen(row.latestAmountYen),

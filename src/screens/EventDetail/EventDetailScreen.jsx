@@ -24,7 +24,9 @@ export function EventDetailScreen({ route }) {
   const openEventForm = useOpenEventForm(caseId);
   const entry = query.data && findEntry(query.data.entries, eventId);
   useScreenTitle(
-    entry ? t('eventDetail.title', { seq: entry.original.seq }) : '',
+    entry
+      ? t('eventDetail.title', { seq: entry.original.seq })
+      : t('eventDetail.untitled'),
   );
 
   return (

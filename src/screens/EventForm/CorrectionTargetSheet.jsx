@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { SHEET_TITLE_ID } from '../../components/sheets/SheetLayout';
 import { spacingScale } from '../../theme';
 import { EntryRow } from './EntryRow';
 
@@ -9,7 +10,12 @@ export function CorrectionTargetSheet({ entries, onClose }) {
   const { t } = useTranslation();
   return (
     <>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        id={SHEET_TITLE_ID}
+        role="heading"
+        variant="title"
+        style={styles.title}
+      >
         {t('eventForm.chooseTarget')}
       </AppText>
       {/* Unlike FlashList, FlatList takes the height of a few rows. */}
