@@ -10,19 +10,17 @@ export function ButtonPair({ primary, secondary }) {
   return (
     <View style={styles.row}>
       {secondary && (
-        <AppButton
-          variant="secondary"
-          {...secondary}
-          style={styles.secondary}
-        />
+        <AppButton variant="secondary" {...secondary} style={styles.button} />
       )}
-      {primary && <AppButton {...primary} style={styles.primary} />}
+      {primary && (
+        <AppButton {...primary} style={[styles.button, styles.primary]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
-  secondary: { flexGrow: 1, flexShrink: 1 },
-  primary: { flexGrow: 8, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  primary: { flexGrow: 3 },
 });

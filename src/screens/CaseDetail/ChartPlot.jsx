@@ -46,6 +46,19 @@ export function ChartPlot({ layout, width, selectedPoint }) {
       {dateLabels.map(label => (
         <AxisLabel key={label.textAnchor} y={CHART_HEIGHT - 4} {...label} />
       ))}
+      {/* One amount a side gives neither side a line. */}
+      {points.length === 2 && (
+        <Line
+          x1={points[0].x}
+          y1={points[0].y}
+          x2={points[1].x}
+          y2={points[1].y}
+          stroke={theme.textSecondary}
+          strokeDasharray="1 5"
+          strokeLinecap="round"
+          strokeWidth={1.5}
+        />
+      )}
       {DRAWING_ORDER.map(speaker => (
         <SideSeries
           key={speaker}

@@ -79,7 +79,7 @@ export function CaseRow({ row }) {
 }
 
 const styles = StyleSheet.create({
-  topLine: { marginBottom: spacingScale.xs },
+  topLine: { columnGap: 0, marginBottom: spacingScale.xs },
   bottomLine: { marginTop: 6 },
   amount: { marginLeft: 'auto' },
   priceBasis: { alignItems: 'flex-end' },
