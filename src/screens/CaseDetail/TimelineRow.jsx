@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CaptionText } from '../../components/AppText';
@@ -17,7 +18,13 @@ import { HighlightOutline } from './HighlightOutline';
 
 const TEXT_LINE_COUNT = 4;
 
-export function TimelineRow({ row, isLast, highlight, onShowEvent }) {
+// Memoized so that highlighting one row re-renders no other.
+export const TimelineRow = memo(function TimelineRow({
+  row,
+  isLast,
+  highlight,
+  onShowEvent,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -55,7 +62,7 @@ export function TimelineRow({ row, isLast, highlight, onShowEvent }) {
       </Surface>
     </View>
   );
-}
+});
 
 function RowContent({ description }) {
   const { t } = useTranslation();
