@@ -2,23 +2,21 @@ import * as v from 'valibot';
 import {
   amountSchema,
   calendarDateSchema,
-  createLineSchema,
-  createTextSchema,
+  nameSchema,
+  noteSchema,
   rejectEmpty,
 } from './fieldSchemas';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_TERM_COUNT } from './limits';
+import { MAX_TERM_COUNT } from './limits';
 import { isBlank } from './text';
 import { getCurrentDate } from './time';
 
 export const BLANK_TERM = { itemName: '', before: '', after: '', amount: '' };
 
-const nameSchema = createLineSchema(MAX_NAME_LENGTH);
-
 const termSchema = v.pipe(
   v.object({
     itemName: rejectEmpty(nameSchema, 'itemNameRequired'),
-    before: createTextSchema(MAX_NOTE_LENGTH),
-    after: createTextSchema(MAX_NOTE_LENGTH),
+    before: noteSchema,
+    after: noteSchema,
     amount: amountSchema,
   }),
   v.transform(({ amount, ...term }) => ({ ...term, amountYen: amount })),

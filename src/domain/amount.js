@@ -1,18 +1,17 @@
 import { NUMERAL_CHARACTERS, parseNumeral } from './amountNumeral';
 import { normalizeAmountText } from './amountText';
-
-export const MAX_AMOUNT_YEN = 999_999_999_999;
+import { MAX_AMOUNT_YEN } from './limits';
 
 // @ marks a unit price. Invoices enclose an amount as 金…円也 or ¥…-.
-const PREFIX = '@?(?:一?金)?(?:¥|jpy|jp¥)?';
-const SUFFIX = '(円|えん|¥|yen|jpy)?[也整]?\\.?-?';
+const CURRENCY_PREFIX = '@?(?:一?金)?(?:¥|jpy|jp¥)?';
+const CURRENCY_SUFFIX = '(円|えん|¥|yen|jpy)?[也整]?\\.?-?';
 const AMOUNT_PATTERN = new RegExp(
-  `^${PREFIX}([${NUMERAL_CHARACTERS}]+?)${SUFFIX}$`,
+  `^${CURRENCY_PREFIX}([${NUMERAL_CHARACTERS}]+?)${CURRENCY_SUFFIX}$`,
 );
 
 // Accounts write a negative amount behind a triangle or in parentheses.
 const NEGATIVE_PATTERN = new RegExp(
-  `^${PREFIX}(?:(?:[-▲△▼▽]|マイナス)(.+)|\\((.+)\\)円?)$`,
+  `^${CURRENCY_PREFIX}(?:(?:[-▲△▼▽]|マイナス)(.+)|\\((.+)\\)円?)$`,
 );
 const RANGE_SEPARATOR_PATTERN = /[-~→\n]|から/;
 

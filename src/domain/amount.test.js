@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { MAX_AMOUNT_YEN, parseAmountYen } from './amount';
+import { parseAmountYen } from './amount';
+import { MAX_AMOUNT_YEN } from './limits';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 500 };
 

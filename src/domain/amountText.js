@@ -1,7 +1,7 @@
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 const EQUIVALENT_CHARACTERS = [
-  // Zero-width and direction marks come along when text is copied.
+  // Pasted text can contain zero-width and direction marks.
   [/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, ''],
   // Japanese Windows stores the yen sign as a backslash.
   [/[￥\\]/g, '¥'],

@@ -15,7 +15,7 @@ const ASCII_BY_PUNCTUATION = {
   '\u301C': '~', // Wave dash
 };
 
-/** Gives the same password for the same keys, on any keyboard. */
+/** Returns the same string for the same keystrokes, on any keyboard. */
 export function normalizePassword(password) {
   return Array.from(
     sanitizeLine(password.normalize('NFKC')),

@@ -2,18 +2,12 @@ import * as v from 'valibot';
 import {
   calendarDateSchema,
   createLineSchema,
-  createTextSchema,
   mapEmptyToNull,
+  nameSchema,
+  noteSchema,
   rejectEmpty,
 } from './fieldSchemas';
-import {
-  MAX_CASE_NAME_LENGTH,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-} from './limits';
-
-const nameSchema = createLineSchema(MAX_NAME_LENGTH);
-const noteSchema = mapEmptyToNull(createTextSchema(MAX_NOTE_LENGTH));
+import { MAX_CASE_NAME_LENGTH } from './limits';
 
 export const caseSchema = v.object({
   name: rejectEmpty(createLineSchema(MAX_CASE_NAME_LENGTH), 'caseNameRequired'),
@@ -21,12 +15,12 @@ export const caseSchema = v.object({
   personInCharge: rejectEmpty(nameSchema, 'personInChargeRequired'),
   startDate: calendarDateSchema,
   priceBasis: mapEmptyToNull(nameSchema),
-  memo: noteSchema,
+  memo: mapEmptyToNull(noteSchema),
 });
 
-export const EDITABLE_CASE_FIELDS = Object.keys(caseSchema.entries);
+const EDITABLE_CASE_FIELDS = Object.keys(caseSchema.entries);
 
-export const endCaseSchema = v.object({ reason: noteSchema });
+export const endCaseSchema = v.object({ reason: mapEmptyToNull(noteSchema) });
 
 /** Form values for a stored case, or for the known fields of a new one. */
 export function buildCaseFormValues(fields) {

@@ -3,7 +3,7 @@ import { formatAmountInput } from './numberText';
 import { getCurrentInstant, truncateToMinute } from './time';
 import { findLastSpeaker } from './timeline';
 
-/** The type that the event form opens on: the turn of the other side. */
+/** The event form's default type, for the side that did not speak last. */
 export function getLikelyNextType(status, entries) {
   const lastSpeaker = findLastSpeaker(entries);
   if (status === 'proposal' || lastSpeaker === null) {

@@ -10,18 +10,15 @@ import {
   amountSchema,
   createTextSchema,
   mapEmptyToNull,
+  noteSchema,
   rejectEmpty,
 } from './fieldSchemas';
-import {
-  MAX_ATTACHMENT_COUNT,
-  MAX_BODY_LENGTH,
-  MAX_NOTE_LENGTH,
-} from './limits';
+import { MAX_ATTACHMENT_COUNT, MAX_BODY_LENGTH } from './limits';
 import { DAY_MS, truncateToMinute } from './time';
 import { findEntry } from './timeline';
 
 const correctionReasonSchema = rejectEmpty(
-  createTextSchema(MAX_NOTE_LENGTH),
+  noteSchema,
   'correctionReasonRequired',
 );
 
@@ -85,7 +82,7 @@ function createContentSchemas(type, clock) {
         ? rejectEmpty(bodySchema, 'offerBodyRequired')
         : bodySchema,
     contactChannel: v.nullable(v.picklist(CONTACT_CHANNELS, 'choiceRequired')),
-    attendees: mapEmptyToNull(createTextSchema(MAX_NOTE_LENGTH)),
+    attendees: mapEmptyToNull(noteSchema),
     attachments: attachmentsSchema,
   };
 }

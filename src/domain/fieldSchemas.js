@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { parseAmountYen } from './amount';
 import { AppError } from './AppError';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
 import { sanitizeLine, sanitizeText } from './text';
 import { isCalendarDate } from './time';
 
@@ -34,6 +35,9 @@ export function mapEmptyToNull(schema) {
   );
 }
 
+export const nameSchema = createLineSchema(MAX_NAME_LENGTH);
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+
 export const calendarDateSchema = v.pipe(
   v.string('dateRequired'),
   v.check(isCalendarDate, 'dateRequired'),
@@ -50,7 +54,7 @@ export const amountSchema = v.pipe(
   v.transform(result => result.amountYen),
 );
 
-/** The service-side use of a form's schema. */
+/** Returns the output of `schema`, or throws `invalidInput`. */
 export function parseFormValues(schema, values) {
   const result = v.safeParse(schema, values);
   if (!result.success) {

@@ -1,5 +1,5 @@
 /**
- * Old and variant kanji that survive in the names of companies and people. Each
+ * Old and variant kanji that occur in the names of companies and people. Each
  * group starts with the common form.
  */
 export const KANJI_VARIANT_GROUPS = `

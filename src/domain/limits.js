@@ -4,6 +4,7 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_BODY_LENGTH = 10000;
 
+export const MAX_AMOUNT_YEN = 999_999_999_999;
 export const MAX_TERM_COUNT = 100;
 export const MAX_ATTACHMENT_COUNT = 20;
 export const MAX_ATTACHMENT_BYTES = 50 * 1024 * 1024;

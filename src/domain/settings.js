@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-import { createLineSchema } from './fieldSchemas';
-import { MAX_NAME_LENGTH } from './limits';
+import { nameSchema } from './fieldSchemas';
 
 export const LANGUAGE_OPTIONS = ['system', 'ja', 'en'];
 export const APPEARANCE_OPTIONS = ['system', 'light', 'dark'];
@@ -17,7 +16,7 @@ export const DEFAULT_SETTINGS = {
 /** The settings that the user edits. */
 export const preferencesSchema = v.partial(
   v.object({
-    companyName: createLineSchema(MAX_NAME_LENGTH),
+    companyName: nameSchema,
     language: v.picklist(LANGUAGE_OPTIONS, 'choiceRequired'),
     appearance: v.picklist(APPEARANCE_OPTIONS, 'choiceRequired'),
   }),

@@ -1,7 +1,7 @@
-const INVISIBLE_TEXT = /^[\s\u200B-\u200D\u2060]*$/;
+const INVISIBLE_TEXT_PATTERN = /^[\s\u200B-\u200D\u2060]*$/;
 // No `u` flag: Babel rewrites it to a pattern that also consumes the character
 // before a lone surrogate.
-const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
 export function countCodePoints(text) {
   return Array.from(text).length;
@@ -15,10 +15,10 @@ export function countCodePoints(text) {
 export function sanitizeText(text) {
   const sanitizedText = text
     .replaceAll('\0', '')
-    .replace(SURROGATES, (_match, pair) => pair ?? '\uFFFD')
+    .replace(SURROGATE_PATTERN, (_match, pair) => pair ?? '\uFFFD')
     .replace(/\r\n?/g, '\n')
     .trim();
-  return INVISIBLE_TEXT.test(sanitizedText) ? '' : sanitizedText;
+  return INVISIBLE_TEXT_PATTERN.test(sanitizedText) ? '' : sanitizedText;
 }
 
 export function sanitizeLine(text) {

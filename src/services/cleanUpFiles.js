@@ -11,8 +11,8 @@ import { ATTACHMENT_DIRECTORY, CACHE_ROOT } from '../storage/paths';
 const PATH_BATCH_SIZE = 200;
 
 /**
- * For `catch` after a clean-up. The caller's own result stands, and the next
- * launch deletes what is left.
+ * The rejection handler of a clean-up. Its error must not replace the caller's
+ * result or error, and the next launch deletes the remaining files.
  */
 export function ignoreCleanUpError() {}
 
@@ -62,8 +62,8 @@ async function deleteOrphanedAttachments(dataStore) {
 
 async function findUnreferencedPaths({ database }, localPaths) {
   const unreferencedPaths = [];
-  for (let start = 0; start < localPaths.length; start += PATH_BATCH_SIZE) {
-    const batch = localPaths.slice(start, start + PATH_BATCH_SIZE);
+  for (let offset = 0; offset < localPaths.length; offset += PATH_BATCH_SIZE) {
+    const batch = localPaths.slice(offset, offset + PATH_BATCH_SIZE);
     unreferencedPaths.push(...(await filterUnreferencedPaths(database, batch)));
   }
   return unreferencedPaths;

@@ -22,7 +22,7 @@ export async function openDataStore(platform) {
   const attachmentDirectory = `${directory}/${ATTACHMENT_DIRECTORY}`;
 
   // The attachment directory is created after the schema. Where it exists, an
-  // empty database is a lost one, and must not pass for a first launch.
+  // empty database indicates data loss, so it must not be initialized again.
   const isFirstLaunch =
     generation === FIRST_GENERATION &&
     !(await fileStore.hasPath(attachmentDirectory));

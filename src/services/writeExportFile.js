@@ -1,4 +1,5 @@
 import { EXPORT_DIRECTORY } from '../storage/paths';
+import { ignoreCleanUpError } from './cleanUpFiles';
 
 /**
  * Calls `write(path)` and returns its result. Each export has a directory of
@@ -12,9 +13,8 @@ export async function writeExportFile(platform, fileName, write) {
   try {
     return await write(`${directory}/${fileName}`);
   } catch (error) {
-    // A partial file would keep a full disk full. A failure to delete it must
-    // not replace the cause, and the next launch clears the cache.
-    await fileStore.deletePath(directory).catch(() => {});
+    // A partial file would keep a full disk full.
+    await fileStore.deletePath(directory).catch(ignoreCleanUpError);
     throw error;
   }
 }

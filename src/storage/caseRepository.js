@@ -41,6 +41,20 @@ export async function findLatestPersonInCharge(executor) {
   return row?.personInCharge ?? null;
 }
 
+export async function getNextCaseNumber(executor) {
+  const [{ nextCaseNumber }] = await executor.execute(
+    'SELECT nextCaseNumber FROM counter',
+  );
+  return nextCaseNumber;
+}
+
+export function raiseNextCaseNumber(transaction, minimumCaseNumber) {
+  return transaction.execute(
+    'UPDATE counter SET nextCaseNumber = max(nextCaseNumber, ?)',
+    [minimumCaseNumber],
+  );
+}
+
 /** Inserts the case under the next case number. */
 export async function insertCase(transaction, fields) {
   const [{ caseNumber }] = await transaction.execute(

@@ -2,10 +2,10 @@ import { Mutex } from 'async-mutex';
 import { AppError } from '../domain/AppError';
 
 // The phone's driver reports SQLite's message and no result code.
-const STORAGE_FULL_MESSAGE = /database or disk is full/;
-const CORRUPTION_MESSAGE =
+const STORAGE_FULL_PATTERN = /database or disk is full/;
+const CORRUPTION_PATTERN =
   /disk image is malformed|file is not a database|malformed database schema/;
-const NO_TRANSACTION_MESSAGE = /no transaction is active/;
+const NO_TRANSACTION_PATTERN = /no transaction is active/;
 
 /**
  * Serializes all use of one `connection`, so that a read never sees half of a
@@ -52,7 +52,7 @@ export function createDatabase(connection) {
       await connection.execute('ROLLBACK');
     } catch (error) {
       // SQLite rolls back by itself on a full disk.
-      if (!NO_TRANSACTION_MESSAGE.test(error.message)) {
+      if (!NO_TRANSACTION_PATTERN.test(error.message)) {
         throw error;
       }
     }
@@ -71,16 +71,15 @@ export function createDatabase(connection) {
       runExclusive(() => connection.execute(sql, parameters)),
     runRead: callback => runExclusive(() => callback(connection)),
     runTransaction: callback => runExclusive(() => runTransaction(callback)),
-    createSnapshot: path => runExclusive(() => connection.createSnapshot(path)),
     close: () => mutex.runExclusive(closeConnection),
   };
 }
 
 function rethrowSqliteError(error) {
-  if (STORAGE_FULL_MESSAGE.test(error.message)) {
+  if (STORAGE_FULL_PATTERN.test(error.message)) {
     throw new AppError('storageFull', error.message, { cause: error });
   }
-  if (CORRUPTION_MESSAGE.test(error.message)) {
+  if (CORRUPTION_PATTERN.test(error.message)) {
     throw new AppError('unreadableDatabase', error.message, { cause: error });
   }
   throw error;

@@ -12,3 +12,8 @@ export async function assertIntegrity(executor, table = null) {
     );
   }
 }
+
+export async function hasForeignKeyViolation(executor) {
+  const rows = await executor.execute('PRAGMA foreign_key_check');
+  return rows.length > 0;
+}

@@ -28,3 +28,11 @@ export function markChangedSinceBackup(transaction, epochMs) {
     [JSON.stringify(epochMs)],
   );
 }
+
+/** Records that the backup made at `createdAt` holds all of the data. */
+export function markBackedUp(transaction, createdAt) {
+  return setSettings(transaction, {
+    lastBackupAt: createdAt,
+    firstChangeSinceBackupAt: null,
+  });
+}

@@ -5,7 +5,7 @@ const ERA = '令和|平成|昭和|大正|明治|[RHSTMＲＨＳＴＭ]';
 const MONTH =
   'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
 
-const CONVERTED_TEXT_PATTERNS = [
+const CONVERTED_TEXT_ALTERNATIVES = [
   // A formula, also behind invisible characters and over several lines.
   '[\\s\\u200B-\\u200F\\u2060]*[=+\\-@＝＋－−＠]',
   // 0012, 1-2, 10:30, 5%, (100), 4901234567890123, 12E3, 10 A (a time)
@@ -20,8 +20,8 @@ const CONVERTED_TEXT_PATTERNS = [
   '(?:true|false|#(?:n/a|name\\?|(?:div/0|null|num|ref|value)!))$',
 ];
 
-const CONVERTED_TEXT = new RegExp(
-  `^(?:${CONVERTED_TEXT_PATTERNS.join('|')})`,
+const CONVERTED_TEXT_PATTERN = new RegExp(
+  `^(?:${CONVERTED_TEXT_ALTERNATIVES.join('|')})`,
   'i',
 );
 
@@ -30,5 +30,5 @@ const CONVERTED_TEXT = new RegExp(
  * to another type. Quoting prevents neither.
  */
 export function escapeCellText(text) {
-  return CONVERTED_TEXT.test(text) ? `'${text}` : text;
+  return CONVERTED_TEXT_PATTERN.test(text) ? `'${text}` : text;
 }

@@ -1,6 +1,6 @@
 import { themeColors } from '../../theme/themeColors';
 
-// Paper is white in either appearance.
+// The PDF ignores the `appearance` setting, because its pages are white.
 const PRINT_COLORS = themeColors.light;
 
 /** In points. The stamps are drawn inside the top and bottom margins. */

@@ -22,7 +22,7 @@ export function createTemplateContext(report, { language, clock }) {
       : report.partnerName;
   }
 
-  function formatLabelledText(label, text) {
+  function formatLabeledText(label, text) {
     return `${label}${labelSeparator}${text}`;
   }
 
@@ -37,7 +37,7 @@ export function createTemplateContext(report, { language, clock }) {
     const label = t('record.field.priceBasis');
     return (
       report.priceBasis &&
-      markup`<p class="caption">${formatLabelledText(label, report.priceBasis)}</p>`
+      markup`<p class="caption">${formatLabeledText(label, report.priceBasis)}</p>`
     );
   }
 
@@ -46,7 +46,7 @@ export function createTemplateContext(report, { language, clock }) {
     formatter,
     translateTerm,
     getSpeakerName,
-    formatLabelledText,
+    formatLabeledText,
     renderAmount,
     renderPriceBasis,
   };

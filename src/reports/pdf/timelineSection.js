@@ -113,8 +113,8 @@ function renderPartnerDetails(row, context) {
 }
 
 function renderInternalDetails(row, context) {
-  const { t, formatter, formatLabelledText } = context;
-  const recordedTime = formatLabelledText(
+  const { t, formatter, formatLabeledText } = context;
+  const recordedTime = formatLabeledText(
     t('record.field.recordedAt'),
     formatter.formatCreatedAt(row),
   );
@@ -124,7 +124,7 @@ function renderInternalDetails(row, context) {
       : renderCorrectedHeading(row, t),
     renderContent(row, context),
     row.correction &&
-      markup`<p>${formatLabelledText(t('report.label.reason'), row.correction.reason)}</p>`,
+      markup`<p>${formatLabeledText(t('report.label.reason'), row.correction.reason)}</p>`,
     markup`<p class="note">${recordedTime}</p>`,
   ];
 }
@@ -153,7 +153,7 @@ function renderHeading(text, badges) {
   return markup`<p><b class="correction">${text}</b> ${badges}</p>`;
 }
 
-function renderContent(row, { t, formatter, formatLabelledText }) {
+function renderContent(row, { t, formatter, formatLabeledText }) {
   const body =
     isTextPrinted(row, 'body') &&
     !hasLongBody(row) &&
@@ -161,7 +161,7 @@ function renderContent(row, { t, formatter, formatLabelledText }) {
   const notes = ['contactChannel', 'attendees']
     .filter(field => isTextPrinted(row, field))
     .map(field => {
-      const text = formatLabelledText(
+      const text = formatLabeledText(
         t(`record.field.${field}`),
         formatter.formatEventField(row, field),
       );
@@ -169,7 +169,7 @@ function renderContent(row, { t, formatter, formatLabelledText }) {
     });
   if (row.attachments.length > 0) {
     notes.push([
-      formatLabelledText(t('record.field.attachments'), ''),
+      formatLabeledText(t('record.field.attachments'), ''),
       row.attachments.map(renderAttachmentReference),
     ]);
   }

@@ -10,7 +10,9 @@ const FORMAT_VERSION = 1;
 // The manifest is read into memory. This is enough for 400,000 files.
 const MAX_MANIFEST_BYTES = 64 * 1024 * 1024;
 
-const ATTACHMENT_PATH = new RegExp(`^${ATTACHMENT_DIRECTORY}/[\\w-]+\\.\\w+$`);
+const ATTACHMENT_PATH_PATTERN = new RegExp(
+  `^${ATTACHMENT_DIRECTORY}/[\\w-]+\\.\\w+$`,
+);
 
 const wholeNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
@@ -83,7 +85,7 @@ export async function readManifest(fileStore, directory) {
 }
 
 export function assertAttachmentPath(path) {
-  if (!ATTACHMENT_PATH.test(path)) {
+  if (!ATTACHMENT_PATH_PATTERN.test(path)) {
     throw new AppError(
       'unsafeArchivePath',
       `path must name a file in ${ATTACHMENT_DIRECTORY}, received ${path}`,

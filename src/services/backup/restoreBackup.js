@@ -1,4 +1,4 @@
-import { getNextCaseNumber } from '../../storage/backupRepository';
+import { getNextCaseNumber } from '../../storage/caseRepository';
 import { runWithDirectoryLock } from '../../storage/directoryLock';
 import {
   commitGeneration,
@@ -126,7 +126,7 @@ async function countIntactData(dataStore) {
     await assertIntegrity(dataStore.database);
     return pickCounts(await getStatistics(dataStore.database));
   } catch {
-    // A restore is the remedy for unreadable data, so that must not block it.
+    // An unreadable current database must not block the restore that replaces it.
     return null;
   }
 }

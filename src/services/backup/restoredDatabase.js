@@ -1,13 +1,13 @@
 import { AppError } from '../../domain/AppError';
+import { listReferencedFiles } from '../../storage/attachmentRepository';
+import { raiseNextCaseNumber } from '../../storage/caseRepository';
 import {
+  assertIntegrity,
   hasForeignKeyViolation,
-  listReferencedFiles,
-  markBackedUp,
-  raiseNextCaseNumber,
-} from '../../storage/backupRepository';
-import { assertIntegrity } from '../../storage/integrity';
+} from '../../storage/integrity';
 import { openMigratedDatabase } from '../../storage/openMigratedDatabase';
 import { DATABASE_FILE } from '../../storage/paths';
+import { markBackedUp } from '../../storage/settingsRepository';
 import { getStatistics } from '../../storage/statisticsRepository';
 import { assertAttachmentPath, pickCounts } from './manifest';
 
