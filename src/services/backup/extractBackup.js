@@ -10,6 +10,9 @@ import { scaleProgress } from './scaleProgress';
 const EXTRACTION_PERCENT_RANGE = [0, 60];
 const VERIFICATION_PERCENT_RANGE = [60, 90];
 
+// Covers a numbered copy, such as "name (1)", and is valid in a platform path.
+const ROOT_NAME_PATTERN = /^[\w ().-]+$/;
+
 /**
  * Fills the generation at `directory` with the verified files of `archive`, and
  * returns the manifest.
@@ -58,7 +61,9 @@ function parsePassword(password) {
 async function findBackupRoot(fileStore, extractionDirectory) {
   const directoryEntries = await fileStore.listDirectory(extractionDirectory);
   const subdirectories = directoryEntries
-    .filter(({ name, isDirectory }) => isDirectory && /^[\w-]+$/.test(name))
+    .filter(
+      ({ name, isDirectory }) => isDirectory && ROOT_NAME_PATTERN.test(name),
+    )
     .map(({ name }) => `${extractionDirectory}/${name}`);
   for (const directory of [extractionDirectory, ...subdirectories]) {
     if (await fileStore.hasPath(`${directory}/${MANIFEST_FILE}`)) {
