@@ -12,6 +12,7 @@ import { addEvent } from '../src/services/addEvent';
 import { createCase } from '../src/services/cases';
 import { confirmAgreement } from '../src/services/confirmAgreement';
 import { getCaseDetail } from '../src/storage/caseDetailRepository';
+import { parseTokyoTime } from './domainBuilders';
 
 // These write through the real services. `overrides` are form values.
 
@@ -21,7 +22,7 @@ export function readCaseDetail(dataStore, caseId) {
 
 /** The form value for a wall-clock time in Tokyo, such as 2026-10-07T10:00. */
 export function buildTokyoInstant(wallClock) {
-  return { epochMs: Date.parse(`${wallClock}+09:00`), utcOffsetMinutes: 540 };
+  return { epochMs: parseTokyoTime(wallClock), utcOffsetMinutes: 540 };
 }
 
 export function buildTerm(overrides) {

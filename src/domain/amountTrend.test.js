@@ -27,13 +27,12 @@ describe('buildAmountTrend', () => {
     expect(listTrendAmounts(events)).toEqual([135, 118, 130]);
   });
 
-  it('skips a missing amount and keeps an amount of 0', () => {
-    expect(
-      listTrendAmounts([
-        buildEvent({ seq: 1, amountYen: 0 }),
-        buildEvent({ seq: 2, amountYen: null }),
-      ]),
-    ).toEqual([0]);
+  it('skips a missing amount', () => {
+    expect(listTrendAmounts([buildEvent({ amountYen: null })])).toEqual([]);
+  });
+
+  it('keeps an amount of 0', () => {
+    expect(listTrendAmounts([buildEvent({ amountYen: 0 })])).toEqual([0]);
   });
 
   it('uses the corrected amount', () => {

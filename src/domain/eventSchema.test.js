@@ -27,9 +27,9 @@ function buildOccurredAt(wallClock) {
 }
 
 describe('createEventSchema for an original event', () => {
-  it('converts form values to an event, with the time kept to the minute', () => {
+  it('converts form values to an event', () => {
     const values = buildValues({
-      occurredAt: buildOccurredAt('2026-10-07T10:15:59'),
+      occurredAt: buildOccurredAt('2026-10-07T10:15'),
       amount: '４８５００',
       contactChannel: 'phone',
     });
@@ -49,6 +49,16 @@ describe('createEventSchema for an original event', () => {
       isVoid: false,
       supersededAttachmentIds: [],
     });
+  });
+
+  it('truncates occurredAt to the minute', () => {
+    const values = buildValues({
+      occurredAt: buildOccurredAt('2026-10-07T10:15:59'),
+    });
+
+    expect(v.parse(schema, values).event.occurredAt).toBe(
+      Date.parse('2026-10-07T01:15:00Z'),
+    );
   });
 
   it('ignores correction values left in the form', () => {

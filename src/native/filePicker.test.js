@@ -56,7 +56,7 @@ describe('pickFiles', () => {
     expect(file.sizeBytes).toBe(expectedSizeBytes);
   });
 
-  it.each([true, false])('passes on allowMultiple: %s', async allowMultiple => {
+  it.each([true, false])('forwards allowMultiple: %s', async allowMultiple => {
     await filePicker.pickFiles({ allowMultiple });
 
     expect(fakeDocumentPicker.pick).toHaveBeenCalledWith(
@@ -70,7 +70,7 @@ describe('pickFiles', () => {
     expect(await filePicker.pickFiles({ allowMultiple: true })).toEqual([]);
   });
 
-  it('passes on any other error', async () => {
+  it('rethrows any other error', async () => {
     const error = createNativeError(
       'NULL_PRESENTER',
       'Current activity is null.',

@@ -40,7 +40,7 @@ it.each([
   },
 );
 
-it('passes on a write error while space is left', async () => {
+it('rethrows a write error while space is left', async () => {
   await expect(
     fileStore.writeText('data/missing/a.txt', ''),
   ).rejects.toMatchObject({

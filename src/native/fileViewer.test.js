@@ -25,7 +25,7 @@ describeOnPlatform('android', () => {
     });
   });
 
-  it('passes on any other error', async () => {
+  it('rethrows any other error', async () => {
     failNextOpen("Activity doesn't exist");
 
     await expect(fileViewer.openFile(FILE)).rejects.toThrow(

@@ -26,7 +26,7 @@ it('resolves when the sheet is dismissed', async () => {
   await expect(shareSheet.shareFile(FILE)).resolves.toBeUndefined();
 });
 
-it('passes on a failure of the receiving app', async () => {
+it('rethrows a failure of the receiving app', async () => {
   const error = createNativeError('error', 'activityError');
   fakeShare.open.mockRejectedValueOnce(error);
 

@@ -6,6 +6,7 @@ import {
   createTestCase,
   readCaseDetail,
 } from '../../test/builders';
+import { addMixedHistory } from '../../test/mixedHistory';
 import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import { buildAmountTrend } from '../domain/amountTrend';
 import { listTimelineRows } from '../domain/timeline';
@@ -141,26 +142,7 @@ describe('the status after addEvent', () => {
 });
 
 describe('a negotiation with a twice-corrected reply and a back-dated reply', () => {
-  function addDatedEvent(date, type, amount) {
-    const occurredAt = buildTokyoInstant(`${date}T10:00`);
-    return addTestEvent(dataStore, caseId, { type, amount, occurredAt });
-  }
-
-  beforeEach(async () => {
-    await addDatedEvent('2026-10-05', 'internalCheck', '124');
-    await addDatedEvent('2026-10-07', 'offer', '135');
-    const replyId = await addDatedEvent('2026-11-10', 'reply', '1,220');
-    const correctionId = await addTestCorrection(dataStore, caseId, replyId, {
-      amount: '121',
-    });
-    await addTestCorrection(dataStore, caseId, correctionId, {
-      amount: '122',
-      occurredAt: buildTokyoInstant('2026-11-09T10:00'),
-    });
-    await addDatedEvent('2026-12-08', 'reOffer', '130');
-    await addDatedEvent('2026-12-15', 'internalCheck', '125');
-    await addDatedEvent('2026-10-21', 'reply', '118');
-  });
+  beforeEach(() => addMixedHistory(dataStore, caseId));
 
   it('lists events in time order, with corrections under their original', async () => {
     const rows = listTimelineRows(await readEntries());

@@ -7,7 +7,7 @@ import {
 import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import {
   exportBackup,
-  prepareFile,
+  prepareRestoreFromFile,
   restoreFile,
 } from '../../test/reliability/backupSteps';
 import {
@@ -17,7 +17,7 @@ import {
 import {
   hashAttachmentFiles,
   launchDataStore,
-  listNames,
+  listEntryNames,
 } from '../../test/reliability/dataState';
 import { commitRestore, importArchive } from './backup/restoreBackup';
 import { cleanUpFiles, clearCache } from './cleanUpFiles';
@@ -87,7 +87,7 @@ describe('generations', () => {
 
     await cleanUpFiles(dataStore);
 
-    expect(await listNames(platform, 'data')).toEqual(['1']);
+    expect(await listEntryNames(platform, 'data')).toEqual(['1']);
   });
 
   it('deletes every generation that a restore replaced', async () => {
@@ -98,7 +98,7 @@ describe('generations', () => {
 
     await launchDataStore(platform);
 
-    expect(await listNames(platform, 'data')).toEqual(['3']);
+    expect(await listEntryNames(platform, 'data')).toEqual(['3']);
   });
 
   it('keeps an unreadable generation through later restores', async () => {
@@ -109,12 +109,12 @@ describe('generations', () => {
 
     await launchDataStore(platform);
 
-    expect(await listNames(platform, 'data')).toEqual(['1', '3']);
+    expect(await listEntryNames(platform, 'data')).toEqual(['1', '3']);
   });
 
   it('keeps the generation of a running restore', async () => {
     const cleanUps = [];
-    const restore = await prepareFile(platform, backupFile, {
+    const restore = await prepareRestoreFromFile(platform, backupFile, {
       currentDataStore: dataStore,
       onProgress: () => cleanUps.push(cleanUpFiles(dataStore)),
     });
@@ -133,7 +133,7 @@ describe('clearCache', () => {
 
     await clearCache(platform);
 
-    expect(await listNames(platform, 'cache')).toEqual([]);
+    expect(await listEntryNames(platform, 'cache')).toEqual([]);
   });
 
   it('ends before a restore that starts after it', async () => {

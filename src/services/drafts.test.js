@@ -88,7 +88,7 @@ describe('saveDraft', () => {
   });
 });
 
-describe('a case with both kinds of draft', () => {
+describe('for a case with both kinds of draft', () => {
   beforeEach(async () => {
     await saveEventDraft({ body: 'Half typed' });
     await saveDraft(dataStore, {
@@ -98,19 +98,19 @@ describe('a case with both kinds of draft', () => {
     });
   });
 
-  it('loses only the discarded one', async () => {
+  it('discardDraft deletes only the draft of its kind', async () => {
     await discardEventDraft();
 
     expect(await listDraftKinds()).toEqual(['agreement']);
   });
 
-  it('loses the event draft when an event is saved', async () => {
+  it('addEvent deletes only the event draft', async () => {
     await addTestEvent(dataStore, caseId);
 
     expect(await listDraftKinds()).toEqual(['agreement']);
   });
 
-  it('keeps both when saving an event fails', async () => {
+  it('a rejected addEvent deletes neither', async () => {
     await expect(addTestEvent(dataStore, caseId, { body: '' })).rejects.toThrow(
       'offerBodyRequired',
     );
@@ -118,7 +118,7 @@ describe('a case with both kinds of draft', () => {
     expect(await listDraftKinds()).toEqual(['event', 'agreement']);
   });
 
-  it('keeps both when another case is agreed', async () => {
+  it('confirmAgreement of another case deletes neither', async () => {
     const otherCase = await createTestCase(dataStore);
     await addTestEvent(dataStore, otherCase.id);
     await confirmTestAgreement(dataStore, otherCase.id);
@@ -126,13 +126,13 @@ describe('a case with both kinds of draft', () => {
     expect(await listDraftKinds()).toEqual(['event', 'agreement']);
   });
 
-  it('loses both when it is agreed', async () => {
+  it('confirmAgreement deletes both', async () => {
     await confirmTestAgreement(dataStore, caseId);
 
     expect(await listDraftKinds()).toEqual([]);
   });
 
-  it('loses both when it ends', async () => {
+  it('endCase deletes both', async () => {
     await endCase(dataStore, {
       caseId,
       action: 'withdraw',

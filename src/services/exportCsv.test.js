@@ -77,7 +77,10 @@ describe.each(['cases', 'events', 'terms'])('the %s file', table => {
 });
 
 describe('cases', () => {
-  it('takes the amount from the trend and the date from any event', async () => {
+  it.each([
+    ['takes no amount', { 'Last offered': '48500' }],
+    ['takes the last event date', { 'Last event': '2027-01-08' }],
+  ])('%s from an internal check', async (_description, expectedCells) => {
     await addTestEvent(dataStore, caseId, {
       type: 'internalCheck',
       amount: '124',
@@ -85,9 +88,7 @@ describe('cases', () => {
 
     const { rows } = await exportTable('cases');
 
-    expect(rows).toMatchObject([
-      { 'Last offered': '48500', 'Last event': '2027-01-08' },
-    ]);
+    expect(rows).toMatchObject([expectedCells]);
   });
 
   it('leaves the figures of a case without events empty', async () => {

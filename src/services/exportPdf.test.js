@@ -1,19 +1,11 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { PDFDocument } from 'pdf-lib';
-import {
-  addTestCorrection,
-  addTestEvent,
-  buildTokyoInstant,
-  createTestCase,
-} from '../../test/builders';
-import {
-  createPickedFile,
-  createTestPlatform,
-} from '../../test/platform/createTestPlatform';
+import { createTestCase } from '../../test/builders';
+import { addMixedHistory } from '../../test/mixedHistory';
+import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import { AppError } from '../domain/AppError';
 import { EXPORT_DIRECTORY } from '../storage/paths';
-import { importAttachment } from './attachments';
 import { exportPdf } from './exportPdf';
 import { openDataStore } from './openDataStore';
 import { updatePreferences } from './settings';
@@ -47,13 +39,19 @@ function readTableRows(heading) {
     );
 }
 
-it('describes the stamped file that it wrote', async () => {
+it('writes the stamped document', async () => {
+  const { path } = await exportCopy('internal');
+
+  const base64 = fs.readFileSync(join(platform.rootDirectory, path), 'base64');
+  const pdfDocument = await PDFDocument.load(base64);
+  expect(pdfDocument.getTitle()).toBe('Case #1 | INTERNAL');
+});
+
+it('returns the page count and the size of the file', async () => {
   const result = await exportCopy('internal');
 
-  const bytes = fs.readFileSync(join(platform.rootDirectory, result.path));
-  const pdfDocument = await PDFDocument.load(bytes.toString('base64'));
-  expect(pdfDocument.getTitle()).toBe('Case #1 | INTERNAL');
-  expect(result).toMatchObject({ pageCount: 1, sizeBytes: bytes.length });
+  const { size } = fs.statSync(join(platform.rootDirectory, result.path));
+  expect(result).toMatchObject({ pageCount: 1, sizeBytes: size });
 });
 
 it('names the file by case number, audience and local time', async () => {
@@ -95,35 +93,7 @@ it('writes no file when rendering fails', async () => {
 });
 
 describe('a case with internal checks, corrections and a back-dated reply', () => {
-  function addEntry(date, type, amount, overrides) {
-    const occurredAt = buildTokyoInstant(`${date}T10:00`);
-    return addTestEvent(dataStore, caseId, {
-      type,
-      amount,
-      occurredAt,
-      ...overrides,
-    });
-  }
-
-  beforeEach(async () => {
-    const pickedFile = createPickedFile(platform, { name: '原価計算.xlsx' });
-    await addEntry('2026-10-05', 'internalCheck', '124', {
-      body: '下限124円',
-      attachments: [await importAttachment(dataStore, pickedFile)],
-    });
-    await addEntry('2026-10-07', 'offer', '135');
-    const replyId = await addEntry('2026-11-10', 'reply', '1220');
-    const correctionId = await addTestCorrection(dataStore, caseId, replyId, {
-      amount: '121',
-    });
-    await addTestCorrection(dataStore, caseId, correctionId, {
-      amount: '122',
-      occurredAt: buildTokyoInstant('2026-11-09T10:00'),
-    });
-    await addEntry('2026-12-08', 'reOffer', '130');
-    await addEntry('2026-12-15', 'internalCheck', '125');
-    await addEntry('2026-10-21', 'reply', '118');
-  });
+  beforeEach(() => addMixedHistory(dataStore, caseId));
 
   it('lists every event in timeline order in the internal copy', async () => {
     await exportCopy('internal');

@@ -92,7 +92,7 @@ describe.each(IMPLEMENTATIONS)('%s database', (_name, implementation) => {
     expect(await connection.execute('SELECT * FROM links')).toEqual([]);
   });
 
-  it('keeps two files of the same name apart', async () => {
+  it('opens separate databases for two files of the same name', async () => {
     await fileStore.createDirectory('data/2');
     const otherConnection = await openConnection('data/2/records.db');
 

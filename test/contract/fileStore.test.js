@@ -168,6 +168,10 @@ describe.each(IMPLEMENTATIONS)('%s fileStore', (_name, implementation) => {
     'data/../a.txt',
     'data//a.txt',
     'data/見積.txt',
+    'cache/a#b',
+    'cache/a%b',
+    'cache/a:b',
+    'cache/a?b',
   ])('rejects the path %s', async path => {
     await expect(fileStore.hasPath(path)).rejects.toThrow('path must be');
   });

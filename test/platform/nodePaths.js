@@ -4,7 +4,11 @@ import { join } from 'node:path';
 const ROOT_NAMES = ['data', 'cache'];
 
 function isValidSegment(segment) {
-  return /^[ -~]+$/.test(segment) && !/^\.\.?$|\\/.test(segment);
+  return (
+    /^[ -~]+$/.test(segment) &&
+    !/[\\#%:?]/.test(segment) &&
+    !['.', '..'].includes(segment)
+  );
 }
 
 /** Returns the absolute form of a platform path, or throws if it isn't one. */
@@ -12,7 +16,7 @@ export function resolvePlatformPath(rootDirectory, path) {
   const segments = path.split('/');
   if (!ROOT_NAMES.includes(segments[0]) || !segments.every(isValidSegment)) {
     throw new Error(
-      `path must be relative, ASCII and under data or cache, but is "${path}"`,
+      `path must be under data or cache, in ASCII without # % : ?, received "${path}"`,
     );
   }
   return join(rootDirectory, ...segments);

@@ -29,7 +29,7 @@ export async function exportBackup(dataStore, options) {
   return pickedFile;
 }
 
-export async function prepareFile(platform, pickedFile, options) {
+export async function prepareRestoreFromFile(platform, pickedFile, options) {
   return prepareRestore(platform, {
     archive: await importArchive(platform, pickedFile),
     password: null,
@@ -42,7 +42,7 @@ export async function prepareFile(platform, pickedFile, options) {
 export async function restoreFile(platform, pickedFile, options = {}) {
   const { currentDataStore = null } = options;
   try {
-    const restore = await prepareFile(platform, pickedFile, options);
+    const restore = await prepareRestoreFromFile(platform, pickedFile, options);
     await commitRestore(platform, { restore, currentDataStore });
   } finally {
     await discardRestore(platform);

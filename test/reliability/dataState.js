@@ -28,7 +28,10 @@ export async function readRows({ database }) {
 /** The SHA-256 of every file in the attachment directory, keyed by localPath. */
 export async function hashAttachmentFiles({ directory, platform }) {
   const hashes = {};
-  for (const name of await listNames(platform, `${directory}/attachments`)) {
+  for (const name of await listEntryNames(
+    platform,
+    `${directory}/attachments`,
+  )) {
     hashes[`attachments/${name}`] = await platform.fileStore.hashFile(
       `${directory}/attachments/${name}`,
     );
@@ -50,7 +53,7 @@ export async function readStateAfterLaunch(platform) {
     return {
       ...(await readDataState(dataStore)),
       integrity: await dataStore.database.execute('PRAGMA integrity_check'),
-      highestGeneration: (await listNames(platform, 'data')).at(-1),
+      highestGeneration: (await listEntryNames(platform, 'data')).at(-1),
     };
   } finally {
     await dataStore.database.close();
@@ -67,7 +70,7 @@ export function listLocalPaths(rows) {
     .sort();
 }
 
-export async function listNames({ fileStore }, directory) {
+export async function listEntryNames({ fileStore }, directory) {
   const directoryEntries = await fileStore.listDirectory(directory);
   return directoryEntries.map(entry => entry.name).sort();
 }

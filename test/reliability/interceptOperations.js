@@ -28,7 +28,7 @@ export function interceptOperations(platform, intercept) {
   };
 }
 
-const GET_OUTPUT_PATH = {
+const OUTPUT_PATH_GETTER_BY_OPERATION = {
   copyFile: ([, destinationPath]) => destinationPath,
   createArchive: ([options]) => options.archivePath,
   createSnapshot: ([path]) => path,
@@ -39,8 +39,8 @@ const GET_OUTPUT_PATH = {
 
 /** Leaves the partial file of an `operation` that was interrupted, if any. */
 export async function writePartialOutput(fileStore, { name, parameters }) {
-  if (name in GET_OUTPUT_PATH) {
-    const path = GET_OUTPUT_PATH[name](parameters);
+  if (name in OUTPUT_PATH_GETTER_BY_OPERATION) {
+    const path = OUTPUT_PATH_GETTER_BY_OPERATION[name](parameters);
     await fileStore.writeText(path, 'partial content');
   }
 }

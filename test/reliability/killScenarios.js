@@ -6,7 +6,7 @@ import {
 import { openDataStore } from '../../src/services/openDataStore';
 import { addTestEvent } from '../builders';
 import { importQuotation, saveEventDraft } from '../fixtures/populateDataStore';
-import { prepareFile } from './backupSteps';
+import { prepareRestoreFromFile } from './backupSteps';
 
 /** Each calls `acknowledgeWrite` where the app would show a write as done. */
 export const KILL_SCENARIOS = {
@@ -22,7 +22,7 @@ export const KILL_SCENARIOS = {
 
   async restore(currentDataStore, { backupFile }, acknowledgeWrite) {
     const { platform } = currentDataStore;
-    const restore = await prepareFile(platform, backupFile, {
+    const restore = await prepareRestoreFromFile(platform, backupFile, {
       currentDataStore,
     });
     await commitRestore(platform, { restore, currentDataStore });

@@ -21,7 +21,7 @@ function printLine(line) {
   writeSync(process.stdout.fd, `${line}\n`);
 }
 
-/** Returns whether the process dies in this step. */
+/** Prints the step, and returns whether its index is `killIndex`. */
 function countStep(name) {
   printLine(`step ${name}`);
   stepCount += 1;

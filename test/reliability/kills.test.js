@@ -7,7 +7,11 @@ import { text } from 'node:stream/consumers';
 import { Semaphore } from 'async-mutex';
 
 import { createRepeatablePlatform } from '../fixtures/createRepeatablePlatform';
-import { listLocalPaths, listNames, readStateAfterLaunch } from './dataState';
+import {
+  listLocalPaths,
+  listEntryNames,
+  readStateAfterLaunch,
+} from './dataState';
 import { createTemplateDirectory } from './templateDirectory';
 
 const PARALLEL_PROCESS_COUNT = 2;
@@ -66,7 +70,7 @@ async function runChildProcess(scenario, killIndex) {
     acknowledgedCount: lines.filter(line => line === 'acknowledged').length,
     state: {
       ...(await readStateAfterLaunch(platform)),
-      generations: await listNames(platform, 'data'),
+      generations: await listEntryNames(platform, 'data'),
     },
   };
 }

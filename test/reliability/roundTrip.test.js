@@ -30,31 +30,37 @@ async function restoreOnNewDevice(pickedFile, password = null) {
 }
 
 describe('a backup restored on another device', () => {
-  let source;
+  let sourceStore;
   beforeEach(async () => {
-    source = await openDataStore(createTestPlatform({ isPersistent: true }));
+    sourceStore = await openDataStore(
+      createTestPlatform({ isPersistent: true }),
+    );
   });
 
   it.each([null, 'correct horse 馬'])(
     'has identical rows and files with password %p',
     async password => {
-      await populateDataStore(source);
-      const backup = await createBackup(source, { password });
-      await saveBackup(source, backup);
-      const pickedFile = copyToPickedFile(source.platform, backup.path);
+      await populateDataStore(sourceStore);
+      const backup = await createBackup(sourceStore, { password });
+      await saveBackup(sourceStore, backup);
+      const pickedFile = copyToPickedFile(sourceStore.platform, backup.path);
 
-      const restored = await restoreOnNewDevice(pickedFile, password);
+      const restoredStore = await restoreOnNewDevice(pickedFile, password);
 
-      expect(await readDataState(restored)).toEqual(
-        await readDataState(source),
+      expect(await readDataState(restoredStore)).toEqual(
+        await readDataState(sourceStore),
       );
     },
   );
 
   it('has identical tables, indexes and triggers', async () => {
-    const restored = await restoreOnNewDevice(await exportBackup(source));
+    const restoredStore = await restoreOnNewDevice(
+      await exportBackup(sourceStore),
+    );
 
-    expect(await readSchema(restored)).toEqual(await readSchema(source));
+    expect(await readSchema(restoredStore)).toEqual(
+      await readSchema(sourceStore),
+    );
   });
 
   it.each([0, 1, 300_000])(
@@ -62,16 +68,18 @@ describe('a backup restored on another device', () => {
     async outputLength => {
       const content = createHash('shake256', { outputLength }).digest();
       const attachment = await importAttachment(
-        source,
-        createPickedFile(source.platform, { content }),
+        sourceStore,
+        createPickedFile(sourceStore.platform, { content }),
       );
-      const { id: caseId } = await createTestCase(source);
-      await addTestEvent(source, caseId, { attachments: [attachment] });
-      const pickedFile = await exportBackup(source, { password: 'password' });
+      const { id: caseId } = await createTestCase(sourceStore);
+      await addTestEvent(sourceStore, caseId, { attachments: [attachment] });
+      const pickedFile = await exportBackup(sourceStore, {
+        password: 'password',
+      });
 
-      const restored = await restoreOnNewDevice(pickedFile, 'password');
+      const restoredStore = await restoreOnNewDevice(pickedFile, 'password');
 
-      expect(await hashAttachmentFiles(restored)).toEqual({
+      expect(await hashAttachmentFiles(restoredStore)).toEqual({
         [attachment.localPath]: createHash('sha256')
           .update(content)
           .digest('hex'),
@@ -80,43 +88,50 @@ describe('a backup restored on another device', () => {
   );
 
   it('lets a draft be committed with its attachment', async () => {
-    const { negotiatingCaseId: caseId } = await populateDataStore(source);
-    const restored = await restoreOnNewDevice(await exportBackup(source));
+    const { negotiatingCaseId: caseId } = await populateDataStore(sourceStore);
+    const restoredStore = await restoreOnNewDevice(
+      await exportBackup(sourceStore),
+    );
 
-    const { event: draft } = await getDrafts(restored.database, caseId);
-    await addTestEvent(restored, caseId, draft.values);
+    const { event: draft } = await getDrafts(restoredStore.database, caseId);
+    await addTestEvent(restoredStore, caseId, draft.values);
 
-    const { entries } = await readCaseDetail(restored, caseId);
+    const { entries } = await readCaseDetail(restoredStore, caseId);
     expect(entries.at(-1).attachments).toMatchObject([
       { originalName: '回答書.txt' },
     ]);
   });
 
   it('keeps the row of a skipped attachment', async () => {
-    const { recordedFile } = await populateDataStore(source);
-    await source.platform.fileStore.deletePath(
-      `${source.directory}/${recordedFile.localPath}`,
+    const { recordedFile } = await populateDataStore(sourceStore);
+    await sourceStore.platform.fileStore.deletePath(
+      `${sourceStore.directory}/${recordedFile.localPath}`,
     );
 
-    const restored = await restoreOnNewDevice(
-      await exportBackup(source, { skippedAttachmentIds: [recordedFile.id] }),
+    const restoredStore = await restoreOnNewDevice(
+      await exportBackup(sourceStore, {
+        skippedAttachmentIds: [recordedFile.id],
+      }),
     );
 
-    expect(await listMissingAttachments(restored)).toEqual([
+    expect(await listMissingAttachments(restoredStore)).toEqual([
       { id: recordedFile.id, originalName: '見積書.txt', caseNumber: 1 },
     ]);
   });
 
   it('opens with the password typed on another keyboard', async () => {
-    await populateDataStore(source);
-    const pickedFile = await exportBackup(source, {
+    await populateDataStore(sourceStore);
+    const pickedFile = await exportBackup(sourceStore, {
       password: 'Ｒｉｎ’s 2027',
     });
 
-    const restored = await restoreOnNewDevice(pickedFile, "Rin's ２０２７ ");
+    const restoredStore = await restoreOnNewDevice(
+      pickedFile,
+      "Rin's ２０２７ ",
+    );
 
-    expect(await hashAttachmentFiles(restored)).toEqual(
-      await hashAttachmentFiles(source),
+    expect(await hashAttachmentFiles(restoredStore)).toEqual(
+      await hashAttachmentFiles(sourceStore),
     );
   });
 });

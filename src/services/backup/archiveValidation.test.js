@@ -10,14 +10,17 @@ import {
 import {
   copyToPickedFile,
   exportBackup,
-  prepareFile,
+  prepareRestoreFromFile,
 } from '../../../test/reliability/backupSteps';
 import {
   corruptTable,
   executeOnFile,
   truncateIndex,
 } from '../../../test/reliability/corruptDatabase';
-import { listNames, readDataState } from '../../../test/reliability/dataState';
+import {
+  listEntryNames,
+  readDataState,
+} from '../../../test/reliability/dataState';
 import { FREE_SPACE_MARGIN_BYTES } from '../../domain/limits';
 import { SCHEMA_VERSION } from '../../storage/migrations';
 import { openDataStore } from '../openDataStore';
@@ -50,11 +53,14 @@ async function expectRefusal(code, pickedFile, password = null) {
   const expectedState = await readDataState(currentDataStore);
 
   await expect(
-    prepareFile(platform, pickedFile, { currentDataStore, password }),
+    prepareRestoreFromFile(platform, pickedFile, {
+      currentDataStore,
+      password,
+    }),
   ).rejects.toMatchObject({ code });
 
   expect(await readDataState(currentDataStore)).toEqual(expectedState);
-  expect(await listNames(platform, 'data')).toEqual(['1']);
+  expect(await listEntryNames(platform, 'data')).toEqual(['1']);
 }
 
 async function editArchiveBytes(edit) {
@@ -219,17 +225,24 @@ it('refuses an archive that fits only while it is compressed', async () => {
 it.each(['committed', 'oriai.db-wal'])(
   'ignores an extra file %s',
   async name => {
-    await prepareFile(platform, await replaceFile(name, '1'));
+    await prepareRestoreFromFile(platform, await replaceFile(name, '1'));
 
-    expect(await listNames(platform, 'data/2')).toEqual([
+    expect(await listEntryNames(platform, 'data/2')).toEqual([
       'attachments',
       'oriai.db',
     ]);
   },
 );
 
-it('accepts a backup that was compressed again with its directory', async () => {
-  const pickedFile = await editFiles(() => {}, 'cache/edit');
+it.each(['Oriai-backup', 'Oriai-backup 2', 'Oriai-backup (1)', '2027.01.08'])(
+  'accepts a backup that was compressed again inside the directory %j',
+  async name => {
+    const renameDirectory = () =>
+      fs.renameSync(getEditPath(''), getEditPath(`../${name}`));
+    const pickedFile = await editFiles(renameDirectory, 'cache/edit');
 
-  expect((await prepareFile(platform, pickedFile)).backup.caseCount).toBe(4);
-});
+    const { backup } = await prepareRestoreFromFile(platform, pickedFile);
+
+    expect(backup.caseCount).toBe(4);
+  },
+);

@@ -7,7 +7,7 @@ import {
 } from '../../../test/fixtures/populateDataStore';
 import { createTestPlatform } from '../../../test/platform/createTestPlatform';
 import { truncateIndex } from '../../../test/reliability/corruptDatabase';
-import { listNames } from '../../../test/reliability/dataState';
+import { listEntryNames } from '../../../test/reliability/dataState';
 import { FREE_SPACE_MARGIN_BYTES } from '../../domain/limits';
 import { getSettings } from '../../storage/settingsRepository';
 import { getStatistics } from '../../storage/statisticsRepository';
@@ -70,10 +70,15 @@ describe('listMissingAttachments', () => {
 });
 
 describe('createBackup', () => {
-  it('leaves only the archive, named by the local time', async () => {
-    const { fileName, sizeBytes } = await createUnencryptedBackup();
+  it('names the archive by the local time', async () => {
+    const { fileName } = await createUnencryptedBackup();
 
     expect(fileName).toBe('Oriai-backup-20270108-0930.zip');
+  });
+
+  it('leaves only the archive in the cache', async () => {
+    const { fileName, sizeBytes } = await createUnencryptedBackup();
+
     expect(await platform.fileStore.listDirectory('cache/backup')).toEqual([
       { name: fileName, isDirectory: false, sizeBytes },
     ]);
@@ -139,7 +144,7 @@ describe('createBackup', () => {
     });
   });
 
-  it('includes a skipped file that exists after all', async () => {
+  it('includes a file of skippedAttachmentIds if it exists', async () => {
     const backup = await createUnencryptedBackup({
       skippedAttachmentIds: [recordedFile.id],
     });
@@ -189,7 +194,7 @@ describe('createBackup', () => {
 
     await Promise.allSettled([createBackup(dataStore, { password: 'secret' })]);
 
-    expect(await listNames(platform, 'cache')).toEqual([]);
+    expect(await listEntryNames(platform, 'cache')).toEqual([]);
   });
 });
 
@@ -236,6 +241,6 @@ describe('discardBackup', () => {
   it('deletes the archive of a backup that is still running', async () => {
     await Promise.all([createUnencryptedBackup(), discardBackup(platform)]);
 
-    expect(await listNames(platform, 'cache')).toEqual([]);
+    expect(await listEntryNames(platform, 'cache')).toEqual([]);
   });
 });

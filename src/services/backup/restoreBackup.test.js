@@ -5,13 +5,13 @@ import { populateDataStore } from '../../../test/fixtures/populateDataStore';
 import { createTestPlatform } from '../../../test/platform/createTestPlatform';
 import {
   exportBackup,
-  prepareFile,
+  prepareRestoreFromFile,
   restoreFile,
 } from '../../../test/reliability/backupSteps';
 import { corruptTable } from '../../../test/reliability/corruptDatabase';
 import {
   launchDataStore,
-  listNames,
+  listEntryNames,
 } from '../../../test/reliability/dataState';
 import { getSettings } from '../../storage/settingsRepository';
 import { getStatistics } from '../../storage/statisticsRepository';
@@ -26,23 +26,26 @@ import {
 
 const BACKUP_TIME = Date.parse('2026-11-02T18:00:00+09:00');
 
-let source;
+let sourceStore;
 let recordedFile;
 let backupFile;
 let platform;
 let currentDataStore;
 
 beforeEach(async () => {
-  source = await openDataStore(createTestPlatform({ now: BACKUP_TIME }));
-  ({ recordedFile } = await populateDataStore(source));
-  backupFile = await exportBackup(source);
+  sourceStore = await openDataStore(createTestPlatform({ now: BACKUP_TIME }));
+  ({ recordedFile } = await populateDataStore(sourceStore));
+  backupFile = await exportBackup(sourceStore);
   platform = createTestPlatform({ isPersistent: true });
   currentDataStore = await openDataStore(platform);
   await createTestCase(currentDataStore);
 });
 
 function prepareBackup(options) {
-  return prepareFile(platform, backupFile, { currentDataStore, ...options });
+  return prepareRestoreFromFile(platform, backupFile, {
+    currentDataStore,
+    ...options,
+  });
 }
 
 async function restoreAndLaunch() {
@@ -78,10 +81,10 @@ describe('prepareRestore', () => {
   });
 
   it('counts the attachments that the backup skipped', async () => {
-    await source.platform.fileStore.deletePath(
+    await sourceStore.platform.fileStore.deletePath(
       `data/1/${recordedFile.localPath}`,
     );
-    backupFile = await exportBackup(source, {
+    backupFile = await exportBackup(sourceStore, {
       skippedAttachmentIds: [recordedFile.id],
     });
 
@@ -105,7 +108,7 @@ describe('prepareRestore', () => {
   it('accepts the same archive after a wrong password', async () => {
     const archive = await importArchive(
       platform,
-      await exportBackup(source, { password: 'correct' }),
+      await exportBackup(sourceStore, { password: 'correct' }),
     );
     const prepareWithPassword = password =>
       prepareRestore(platform, { archive, password, currentDataStore });
@@ -167,7 +170,7 @@ describe('commitRestore', () => {
 
     await restoreAndLaunch();
 
-    expect(await listNames(platform, 'data')).toEqual(['1', '2']);
+    expect(await listEntryNames(platform, 'data')).toEqual(['1', '2']);
   });
 
   it('can be repeated after a failure', async () => {
@@ -200,7 +203,7 @@ describe('discardRestore', () => {
 
     await discardRestore(platform);
 
-    expect(await listNames(platform, 'cache')).toEqual([]);
+    expect(await listEntryNames(platform, 'cache')).toEqual([]);
   });
 
   it('deletes the generation of a restore that is still running', async () => {
@@ -211,7 +214,7 @@ describe('discardRestore', () => {
       discardRestore(platform),
     ]);
 
-    expect(await listNames(platform, 'data')).toEqual(['1']);
+    expect(await listEntryNames(platform, 'data')).toEqual(['1']);
   });
 
   it('keeps a generation whose commit is still running', async () => {
