@@ -1,43 +1,16 @@
 import {
   buildCorrection,
   buildEvent,
-  createFixedClock,
   createLosAngelesClock,
 } from '../../../test/domainBuilders';
+import { renderHtml, renderText } from '../../../test/renderReport';
 import {
   buildAgreement,
   buildAttachment,
   buildCaseChange,
-  buildCaseDetail,
 } from '../../../test/reportBuilders';
-import { buildReport } from './buildReport';
-import { renderReportHtml } from './renderReportHtml';
 
 const offer = buildEvent({ amountYen: 100000, body: 'First quote.' });
-
-function renderHtml(
-  caseFields,
-  {
-    audience = 'internal',
-    companyName = '',
-    language = 'en',
-    clock = createFixedClock(),
-  } = {},
-) {
-  const report = buildReport(buildCaseDetail(caseFields), {
-    audience,
-    companyName,
-  });
-  return renderReportHtml(report, { language, clock });
-}
-
-/** The text of the body, with struck-through text between tildes. */
-function renderText(caseFields, options) {
-  return renderHtml(caseFields, options)
-    .split('</head>')[1]
-    .replace(/<\/?s>/g, '~')
-    .replace(/(<[^>]+>|\s)+/g, ' ');
-}
 
 function buildCorrectedEvents(overrides) {
   return [offer, buildCorrection(offer, { seq: 2, ...overrides })];
@@ -214,6 +187,15 @@ describe('internal copy', () => {
     ).toContain('Corrected by No. 2 Entered by mistake ~First quote.~');
   });
 
+  it('strikes through and labels an attachment of a void entry', () => {
+    const text = renderText({
+      events: buildCorrectedEvents({ isVoid: true }),
+      attachments: [buildAttachment(offer, 'quote.pdf')],
+    });
+
+    expect(text).toContain('A1 ~quote.pdf~ Entered by mistake');
+  });
+
   it('strikes through and labels a superseded attachment', () => {
     const text = renderText({
       events: buildCorrectedEvents({ supersededAttachmentIds: ['wrong.pdf'] }),
@@ -265,6 +247,12 @@ describe('partner copy', () => {
         { audience },
       ),
     ).toContain('First quote. Corrected ¥120,000');
+  });
+
+  it('does not mark an entry without corrections', () => {
+    expect(renderText({ events: [offer] }, { audience })).toContain(
+      'First quote. ¥100,000',
+    );
   });
 
   it('uses no in-house term in Japanese', () => {
