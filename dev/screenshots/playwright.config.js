@@ -36,7 +36,6 @@ module.exports = defineConfig({
   testDir: __dirname,
   outputDir: resolve(ROOT_DIRECTORY, baseConfig.outputDir),
   fullyParallel: true,
-  timeout: 300_000,
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
   webServer: buildServer,
   projects: [...phoneProjects, buildProject('en', 'light', TABLET)],

@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 
 const FAILING_IMPACTS = ['serious', 'critical'];
 
-test.describe.configure({ mode: 'parallel', timeout: 300_000 });
+test.describe.configure({ mode: 'parallel' });
 
 /** One line for each element that has a serious or critical violation. */
 async function listViolations(page) {

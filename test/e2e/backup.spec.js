@@ -3,12 +3,11 @@ import { Uint8ArrayReader, ZipReader } from '@zip.js/zip.js';
 import { buildFile } from './support/files';
 import { createSharedApp, test } from './support/fixtures';
 import {
+  addEvent,
   createBackup,
+  createFirstCase,
   downloadAttachment,
-  fillEventForm,
   openCase,
-  openFirstEventForm,
-  savePermanently,
   submitRestorePassword,
 } from './support/steps';
 
@@ -21,9 +20,8 @@ let backupFile;
 
 test.beforeAll(async ({ browser }) => {
   const app = await createSharedApp(browser);
-  await openFirstEventForm(app);
-  await fillEventForm(app, { body: '135円で申し入れ', files: [FILE] });
-  await savePermanently(app, 'eventForm.event.save');
+  await createFirstCase(app);
+  await addEvent(app, { body: '135円で申し入れ', files: [FILE] });
   await app.pressButton('common.back');
   await app.pressButton('settings.title');
   backupFile = await createBackup(app, PASSWORD);

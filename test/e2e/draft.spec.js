@@ -20,6 +20,7 @@ test.describe('a draft that is resumed after a reload', () => {
     await waitForDraft(app, FILE.name);
 
     await page.reload();
+    await app.waitForStartUp();
     await openCase(app, 1);
     await app.pressButton('draft.resume');
   });

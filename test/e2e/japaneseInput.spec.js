@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from './support/fixtures';
+import { test as appTest } from './support/fixtures';
 import {
   getEventRow,
   openFirstEventForm,
@@ -9,12 +9,19 @@ import {
 // The key code of every key press that an IME handles.
 const IME_KEY_CODE = 229;
 
+// Playwright has no IME API, so composition uses the DevTools protocol.
+const test = appTest.extend({
+  cdpSession: async ({ context, page }, provideFixture) => {
+    await provideFixture(await context.newCDPSession(page));
+  },
+});
+
 test.use({ locale: 'ja-JP' });
 
 /** Shows each of `texts` in turn as the focused input's uncommitted text. */
-async function composeText(session, texts) {
+async function composeText(cdpSession, texts) {
   for (const text of texts) {
-    await session.send('Input.imeSetComposition', {
+    await cdpSession.send('Input.imeSetComposition', {
       text,
       selectionStart: text.length,
       selectionEnd: text.length,
@@ -22,24 +29,26 @@ async function composeText(session, texts) {
   }
 }
 
-async function commitWithEnter(session, text) {
+async function commitWithEnter(cdpSession, text) {
   const key = { key: 'Enter', windowsVirtualKeyCode: IME_KEY_CODE };
-  await session.send('Input.dispatchKeyEvent', { ...key, type: 'rawKeyDown' });
-  await session.send('Input.insertText', { text });
-  await session.send('Input.dispatchKeyEvent', { ...key, type: 'keyUp' });
+  await cdpSession.send('Input.dispatchKeyEvent', {
+    ...key,
+    type: 'rawKeyDown',
+  });
+  await cdpSession.send('Input.insertText', { text });
+  await cdpSession.send('Input.dispatchKeyEvent', { ...key, type: 'keyUp' });
 }
 
 test.describe('confirming the conversion of あおば to 青葉', () => {
-  test.beforeEach(async ({ app, context, page }) => {
-    const session = await context.newCDPSession(page);
+  test.beforeEach(async ({ app, cdpSession }) => {
     await app.openDataSet('empty');
     await app.pressButton('caseForm.newTitle');
     // With the other fields valid, a submission would create the case.
     await app.fillFields({ name: '単価改定', personInCharge: '朝倉' });
     await app.getInput('record.field.partnerName').focus();
 
-    await composeText(session, ['あ', 'あお', 'あおb', 'あおば', '青葉']);
-    await commitWithEnter(session, '青葉');
+    await composeText(cdpSession, ['あ', 'あお', 'あおb', 'あおば', '青葉']);
+    await commitWithEnter(cdpSession, '青葉');
     await app.waitForStableLayout();
   });
 
@@ -52,15 +61,10 @@ test.describe('confirming the conversion of あおば to 青葉', () => {
   });
 });
 
-test('saves text that is still being composed', async ({
-  app,
-  context,
-  page,
-}) => {
-  const session = await context.newCDPSession(page);
+test('saves text that is still being composed', async ({ app, cdpSession }) => {
   await openFirstEventForm(app);
   await app.fillFields({ body: '130円では' });
-  await composeText(session, ['ふ', 'ふか', '不可']);
+  await composeText(cdpSession, ['ふ', 'ふか', '不可']);
 
   await savePermanently(app, 'eventForm.event.save');
 
@@ -69,14 +73,12 @@ test('saves text that is still being composed', async ({
 
 test('does not reformat an amount during composition', async ({
   app,
-  context,
-  page,
+  cdpSession,
 }) => {
-  const session = await context.newCDPSession(page);
   await openFirstEventForm(app);
   await app.getInput('record.field.amountYen').focus();
 
-  await composeText(session, [
+  await composeText(cdpSession, [
     '４',
     '４８',
     '４８５',

@@ -50,6 +50,16 @@ async function readSharedPdf(audience) {
   return { name, text: joinPageTexts(await readPdfPages(buffer)) };
 }
 
+async function listDisplayedEventNumbers(eventCount) {
+  // The list recycles its rows, so DOM order is not display order.
+  const rows = [];
+  for (let seq = 1; seq <= eventCount; seq += 1) {
+    rows.push({ seq, ...(await getEventRow(app, seq).boundingBox()) });
+  }
+  rows.sort((left, right) => left.y - right.y);
+  return rows.map(row => row.seq);
+}
+
 test('saves the company name', async () => {
   await app.pressButton('settings.title');
   await app.pressButton('record.field.companyName');
@@ -119,14 +129,10 @@ test('sorts a back-dated reply into the timeline', async () => {
     await addEvent(app, { type, date, amountYen });
   }
 
-  // The list recycles its rows, so DOM order is not display order.
-  const rows = [];
-  for (let seq = 1; seq <= 8; seq += 1) {
-    rows.push({ seq, ...(await getEventRow(app, seq).boundingBox()) });
-  }
-  rows.sort((left, right) => left.y - right.y);
-
-  expect(rows.map(row => row.seq)).toEqual([1, 2, 8, 3, 4, 5, 6, 7]);
+  // The list positions a new row only after it has measured it.
+  await expect
+    .poll(() => listDisplayedEventNumbers(8))
+    .toEqual([1, 2, 8, 3, 4, 5, 6, 7]);
 });
 
 test('charts only the effective offers and replies', async () => {
@@ -198,9 +204,12 @@ test.describe('the shared copy for the partner', () => {
   });
 });
 
-test('renegotiates in a new case that shows the agreed terms', async () => {
+test('renegotiates in a new case', async () => {
   await chooseCaseAction(app, 'renegotiate');
 
   await expect(getCaseHeading(app, 2)).toBeVisible();
+});
+
+test("shows the source case's agreed terms in the renegotiation", async () => {
   await expect(app.getLiteralText('ブラケット BR-200')).toBeVisible();
 });

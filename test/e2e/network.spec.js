@@ -2,12 +2,11 @@ import { expect } from '@playwright/test';
 import { buildFile } from './support/files';
 import { test } from './support/fixtures';
 import {
+  addEvent,
   createBackup,
+  createFirstCase,
   downloadAttachment,
   exportSpreadsheet,
-  fillEventForm,
-  openFirstEventForm,
-  savePermanently,
   sharePdf,
 } from './support/steps';
 
@@ -23,9 +22,8 @@ test('requests only the preview origin from launch to backup', async ({
   page.on('websocket', socket => addOrigin(socket.url().replace('ws', 'http')));
   const file = buildFile('見積書.xlsx');
 
-  await openFirstEventForm(app);
-  await fillEventForm(app, { body: '135円で申し入れ', files: [file] });
-  await savePermanently(app, 'eventForm.event.save');
+  await createFirstCase(app);
+  await addEvent(app, { body: '135円で申し入れ', files: [file] });
   await sharePdf(app, 'partner');
   await downloadAttachment(app, 1, file.name);
   await app.pressButton('common.back');

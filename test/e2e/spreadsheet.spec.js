@@ -1,12 +1,7 @@
 import { expect } from '@playwright/test';
 import Papa from 'papaparse';
 import { createSharedApp, test } from './support/fixtures';
-import {
-  exportSpreadsheet,
-  fillEventForm,
-  openFirstEventForm,
-  savePermanently,
-} from './support/steps';
+import { addEvent, createFirstCase, exportSpreadsheet } from './support/steps';
 
 const BODY = '髙﨑様へ "改定案", 2件\n4月から';
 
@@ -14,9 +9,8 @@ let csvFile;
 
 test.beforeAll(async ({ browser }) => {
   const app = await createSharedApp(browser);
-  await openFirstEventForm(app);
-  await fillEventForm(app, { amountYen: '120万', body: BODY });
-  await savePermanently(app, 'eventForm.event.save');
+  await createFirstCase(app);
+  await addEvent(app, { amountYen: '120万', body: BODY });
   await app.pressButton('common.back');
   await app.pressButton('settings.title');
   csvFile = await exportSpreadsheet(app, 'events');

@@ -1,25 +1,7 @@
 import { MonthCalendar } from './MonthCalendar';
+import { PICKER_LOCALES } from './pickerLocales';
 import { TimeWheels } from './TimeWheels';
 import './DateTimePicker.css';
-
-const LOCALES = {
-  en: {
-    tag: 'en-GB',
-    previousMonth: 'Previous month',
-    nextMonth: 'Next month',
-    year: 'Year',
-    hour: 'Hour',
-    minute: 'Minute',
-  },
-  ja: {
-    tag: 'ja-JP',
-    previousMonth: '前の月',
-    nextMonth: '次の月',
-    year: '年',
-    hour: '時',
-    minute: '分',
-  },
-};
 
 export function DateTimePicker({
   mode,
@@ -30,7 +12,7 @@ export function DateTimePicker({
   accentColor,
   onChange,
 }) {
-  const locale = LOCALES[language];
+  const locale = PICKER_LOCALES[language];
 
   return (
     <div className="picker" style={{ colorScheme, '--accent': accentColor }}>

@@ -3,14 +3,14 @@ import moment from 'moment';
 import { useState } from 'react';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const YEAR_OPTION_RADIUS = 10;
+const MAX_YEAR_OFFSET = 10;
 
 function formatLabel(date, locale, options) {
   return date.toDate().toLocaleDateString(locale.tag, options);
 }
 
-function listDates(firstDate, count, unit) {
-  return Array.from({ length: count }, (_, index) =>
+function listDates(firstDate, dateCount, unit) {
+  return Array.from({ length: dateCount }, (_, index) =>
     firstDate.clone().add(index, unit),
   );
 }
@@ -24,8 +24,8 @@ export function MonthCalendar({ value, maximumDate, locale, onChange }) {
   const weekdays = listDates(month.clone().day(0), 7, 'day');
   const days = listDates(month, month.daysInMonth(), 'day');
   const years = listDates(
-    month.clone().subtract(YEAR_OPTION_RADIUS, 'year'),
-    2 * YEAR_OPTION_RADIUS + 1,
+    month.clone().subtract(MAX_YEAR_OFFSET, 'year'),
+    2 * MAX_YEAR_OFFSET + 1,
     'year',
   ).filter(date => !isAfterMaximum(date, 'year'));
 

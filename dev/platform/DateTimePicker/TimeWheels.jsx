@@ -3,10 +3,8 @@ import { useId, useLayoutEffect, useRef } from 'react';
 const ROW_HEIGHT = 44;
 const INDEX_STEP_BY_KEY = { ArrowUp: -1, ArrowDown: 1 };
 
-function listTwoDigitNumbers(count) {
-  return Array.from({ length: count }, (_, index) =>
-    String(index).padStart(2, '0'),
-  );
+function listTwoDigitNumbers(length) {
+  return Array.from({ length }, (_, index) => String(index).padStart(2, '0'));
 }
 
 const HOURS = listTwoDigitNumbers(24);

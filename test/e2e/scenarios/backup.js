@@ -1,6 +1,7 @@
 import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js';
 import { buildFile, captureDownload } from '../support/files';
 import {
+  buildClockStub,
   executeSql,
   LOW_STORAGE_STUB,
   runWithStub,
@@ -25,8 +26,10 @@ export async function visitBackupAndRestore(app, recordState) {
   await app.pressButton('settings.title');
   await app.pressButton('backup.title');
   await visitBackupForm(app, recordState);
-  const backupFile = await visitBackupCreation(app, recordState);
-  await recordState('settings-backed-up', 'backup.age.today');
+  // With a fixed clock, the backup's age is "today" even if midnight passes.
+  const backupFile = await runWithStub(app, buildClockStub(0), () =>
+    visitBackupCreation(app, recordState),
+  );
   await visitRestore(app, recordState, backupFile);
 }
 
@@ -76,6 +79,7 @@ async function visitBackupCreation(app, recordState) {
   );
   await recordState('backup-saved', 'backup.saved.title');
   await app.pressButton('backup.saved.action');
+  await recordState('settings-backed-up', 'backup.age.today');
   return backupFile;
 }
 

@@ -60,7 +60,7 @@ async function visitCorrectionForm(app, recordState) {
   await app.fillFields({ amountYen: '1230000' });
   await getEventRow(app, 4).click();
   await recordState('correction-target-sheet', 'eventForm.chooseTarget');
-  await app.closeSheetWith(getEventRow(app, 7, app.getSheet()));
+  await app.pressAndWaitUntilHidden(getEventRow(app, 7, app.getSheet()));
   await recordState('correction-replace-sheet', 'eventForm.replaceTitle');
   await app.dismissSheet();
 

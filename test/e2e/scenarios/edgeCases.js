@@ -15,7 +15,7 @@ import {
 } from '../support/steps';
 import { INPUT_TEXTS } from './inputs';
 
-const LARGEST_AMOUNT = '999,999,999,999';
+const MAX_AMOUNT_TEXT = '999,999,999,999';
 
 function repeatText(text, length = MAX_NAME_LENGTH) {
   return ''.padEnd(length, `${text} `);
@@ -32,7 +32,7 @@ export async function visitLongestValues(app, recordState) {
     priceBasis: repeatText(priceBasis),
   });
   await addEvent(app, {
-    amountYen: LARGEST_AMOUNT,
+    amountYen: MAX_AMOUNT_TEXT,
     body: repeatText(body, 400),
     files: [buildFile(fileName.padStart(120, 'BR200-'))],
   });
@@ -71,7 +71,7 @@ async function visitLongestAgreement(app, recordState) {
   await app.pressButton('caseActions.markAgreed.title');
   for (const [field, text] of Object.entries(agreementFields)) {
     await app.fillFields({
-      [field]: field === 'termAmount' ? LARGEST_AMOUNT : repeatText(text),
+      [field]: field === 'termAmount' ? MAX_AMOUNT_TEXT : repeatText(text),
     });
   }
   await recordState('longest-agreement-form', 'record.field.itemName');

@@ -3,6 +3,7 @@ import {
   FIXTURE_PASSWORD,
   getFixtureDirectory,
 } from '../../fixtures/writeFixtures';
+import { DATABASE_PATH } from '../support/files';
 import { executeSql, runWithStub } from '../support/platformStubs';
 import {
   searchCases,
@@ -71,8 +72,9 @@ export async function visitDatabaseErrors(app, recordState) {
     await recordState('app-storage-full', 'databaseError.storageFull.title');
   });
 
-  await app.page.evaluate(() =>
-    window.oriaiPlatform.fileStore.writeText('data/1/oriai.db', 'not SQLite'),
+  await app.page.evaluate(
+    path => window.oriaiPlatform.fileStore.writeText(path, 'not SQLite'),
+    DATABASE_PATH,
   );
   await runWithStub(app, SLOW_OPEN_STUB, async () => {
     await app.pressButton('common.tryAgain');

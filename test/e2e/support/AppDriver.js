@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test';
 import { getTranslator } from '../../../src/i18n';
 
+// A start can include Vite's first compilation and the writing of a data set.
+const START_UP_TIMEOUT_MS = 180_000;
 const SCROLL_STEP = 400;
 const MAX_SCROLL_OFFSET = 4000;
 
 /**
  * Finds and operates the app's controls. A `key` is a catalogue key and `values`
- * fills its placeholders, so the same steps run in either language.
+ * fills its placeholders, so the same steps run in either language. `page` is
+ * a Playwright page, or the frame of a framed preview.
  */
 export class AppDriver {
   constructor(page, { language, urlParameters }) {
@@ -16,7 +19,7 @@ export class AppDriver {
     this.t = getTranslator(language);
   }
 
-  /** `dataSet` is `empty` or `sample`. */
+  /** `dataSet` is `empty`, `sample` or `medium`. */
   async openDataSet(dataSet) {
     const isJapaneseSample = dataSet === 'sample' && this.language === 'ja';
     const query = new URLSearchParams({
@@ -24,7 +27,13 @@ export class AppDriver {
       data: isJapaneseSample ? 'sample-ja' : dataSet,
     });
     await this.page.goto(`/?${query}`);
-    await this.getButton('caseForm.newTitle').waitFor({ timeout: 90_000 });
+    await this.waitForStartUp();
+  }
+
+  async waitForStartUp() {
+    await this.getButton('caseForm.newTitle').waitFor({
+      timeout: START_UP_TIMEOUT_MS,
+    });
   }
 
   /** Screens lower in the stack stay in the DOM, so hidden matches are skipped. */
@@ -67,12 +76,12 @@ export class AppDriver {
 
   /** Presses a button that closes the sheet, and waits until it has closed. */
   async pressSheetButton(key) {
-    await this.closeSheetWith(
+    await this.pressAndWaitUntilHidden(
       this.getLiteralButton(this.t(key), this.getSheet()),
     );
   }
 
-  async closeSheetWith(locator) {
+  async pressAndWaitUntilHidden(locator) {
     // A handle, because the next sheet can have a button with the same name.
     const button = await locator.elementHandle();
     await button.click();

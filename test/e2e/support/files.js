@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+export const DATABASE_PATH = 'data/1/oriai.db';
+
 const MIME_TYPES = {
   pdf: 'application/pdf',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -8,8 +10,8 @@ const MIME_TYPES = {
 
 /** A file chooser payload: `name`, then every byte value, repeated. */
 export function buildFile(name) {
-  const everyByte = Uint8Array.from({ length: 256 }, (_, index) => index);
-  const pattern = Buffer.concat([Buffer.from(name), everyByte]);
+  const byteValues = Uint8Array.from({ length: 256 }, (_, index) => index);
+  const pattern = Buffer.concat([Buffer.from(name), byteValues]);
   return {
     name,
     mimeType: MIME_TYPES[name.split('.').at(-1)],

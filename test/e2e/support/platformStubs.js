@@ -1,6 +1,6 @@
 import { DAY_MS } from '../../../src/domain/time';
 
-/** Makes the connection that the app opens at launch `oriaiPlatform.connection`. */
+/** Exposes the app's first database connection as `oriaiPlatform.connection`. */
 export async function exposeConnection(page) {
   await page.addInitScript(() => {
     let platform;
@@ -35,8 +35,9 @@ export function executeSql(app, statement) {
  */
 export async function runWithStub(app, stub, callback) {
   const removeStub = await app.page.evaluateHandle(installStub, stub);
-  await callback();
+  const callbackResult = await callback();
   await removeStub.evaluate(remove => remove());
+  return callbackResult;
 }
 
 function installStub({ path, result, error, isDeferred }) {

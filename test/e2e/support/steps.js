@@ -1,11 +1,6 @@
 import { expect } from '@playwright/test';
-import { captureDownload } from './files';
-
-// The calendar stands in for the system's, so its labels aren't in a catalogue.
-const CALENDAR_LOCALES = {
-  en: { tag: 'en-GB', previousMonth: 'Previous month' },
-  ja: { tag: 'ja-JP', previousMonth: '前の月' },
-};
+import { PICKER_LOCALES } from '../../../dev/platform/DateTimePicker/pickerLocales';
+import { captureDownload, DATABASE_PATH } from './files';
 
 export async function selectTab(app, tab) {
   const name = app.t(`caseList.tab.${tab}`);
@@ -58,14 +53,17 @@ export async function openPicker(app, labelKey) {
 
 /** `date` is `YYYY-MM-DD`, in the calendar's initial month or an earlier one. */
 export async function pickDate(app, labelKey, date) {
-  const { tag, previousMonth } = CALENDAR_LOCALES[app.language];
+  const { tag, previousMonth } = PICKER_LOCALES[app.language];
   const format = { dateStyle: 'long', timeZone: 'UTC' };
   const name = new Date(date).toLocaleDateString(tag, format);
   const dayButton = app.getLiteralButton(name, app.getSheet());
+  const previousMonthButton = app.getLiteralButton(previousMonth);
 
   await openPicker(app, labelKey);
+  // isVisible() doesn't wait for the calendar to appear.
+  await previousMonthButton.waitFor();
   while (!(await dayButton.isVisible())) {
-    await app.getLiteralButton(previousMonth).click();
+    await previousMonthButton.click();
   }
   await dayButton.click();
   await app.pressSheetButton('common.done');
@@ -162,22 +160,29 @@ export async function discardForm(app) {
 /** Waits until the autosave has put `text` in the stored database file. */
 export async function waitForDraft(app, text) {
   const isStored = () =>
-    app.page.evaluate(async expectedText => {
-      const { fileStore } = window.oriaiPlatform;
-      const content = await fileStore.readText('data/1/oriai.db');
-      return content.includes(expectedText);
-    }, text);
+    app.page.evaluate(
+      async ({ path, expectedText }) => {
+        const { fileStore } = window.oriaiPlatform;
+        const content = await fileStore.readText(path);
+        return content.includes(expectedText);
+      },
+      { path: DATABASE_PATH, expectedText: text },
+    );
   await expect.poll(isStored).toBe(true);
 }
 
-/** Resets to an empty app, creates a case and opens its first event's form. */
-export async function openFirstEventForm(app) {
+/** Resets to an empty app, and creates and opens case 1. */
+export async function createFirstCase(app) {
   await app.openDataSet('empty');
   await createCase(app, {
     name: 'ばね座金 単価改定',
     partnerName: '青葉機工',
     personInCharge: '朝倉',
   });
+}
+
+export async function openFirstEventForm(app) {
+  await createFirstCase(app);
   await app.pressButton('caseActions.addEvent.title');
 }
 
