@@ -11,18 +11,18 @@ import './device.css';
  * Each tab holds the database in memory and would overwrite the other's
  * commits, so only the newest tab runs the app.
  */
-function claimStorage(onLost) {
+function claimStorage(onOwnershipLost) {
   const channel = new BroadcastChannel('oriai-preview');
-  channel.onmessage = onLost;
+  channel.onmessage = onOwnershipLost;
   channel.postMessage('claim');
 }
 
 export async function startApp(root) {
   installAppearanceOverride();
   const platform = createBrowserPlatform();
-  let hasStorage = true;
+  let isStorageOwner = true;
   claimStorage(() => {
-    hasStorage = false;
+    isStorageOwner = false;
     root.render(
       <PreviewNotice
         title="Oriai is open in another tab"
@@ -46,7 +46,7 @@ export async function startApp(root) {
     throw error;
   }
 
-  if (hasStorage) {
+  if (isStorageOwner) {
     // Assigned after the reset, so that a function replaced by a test affects
     // only the app.
     window.oriaiPlatform = platform;

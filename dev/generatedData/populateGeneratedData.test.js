@@ -19,21 +19,31 @@ function generateLongCaseEvents(seed) {
   return generateEvents(random, longPlan);
 }
 
-describe('the generator', () => {
+describe('generateEvents', () => {
   it('generates the same events from the same seed', () => {
     expect(generateLongCaseEvents(7)).toEqual(generateLongCaseEvents(7));
   });
 
-  it('generates other events from another seed', () => {
+  it('generates different events from a different seed', () => {
     expect(generateLongCaseEvents(7)).not.toEqual(generateLongCaseEvents(8));
   });
+});
 
-  it('plans 5,000 cases and 100,000 events for the large size', () => {
-    const plans = planCases(createRandom(1), 'large', CURRENT_TIME);
-    const eventCounts = plans.map(plan => plan.eventCount);
+describe('the plan of the large data set', () => {
+  const plans = planCases(createRandom(1), 'large', CURRENT_TIME);
+  const eventCounts = plans.map(plan => plan.eventCount);
 
+  it('has 5,000 cases', () => {
     expect(plans).toHaveLength(5_000);
-    expect(eventCounts.reduce((sum, count) => sum + count)).toBe(100_000);
+  });
+
+  it('has 100,000 events', () => {
+    expect(eventCounts.reduce((sum, eventCount) => sum + eventCount)).toBe(
+      100_000,
+    );
+  });
+
+  it('has 5,000 events in its longest case', () => {
     expect(Math.max(...eventCounts)).toBe(5_000);
   });
 });

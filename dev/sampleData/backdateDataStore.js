@@ -1,6 +1,9 @@
 import moment from 'moment';
 
-/** Returns `dataStore` with its clock stopped `delayMinutes` after `time`, `daysAgo`. */
+/**
+ * Returns `dataStore` with a fixed clock: `daysAgo` days before today, at the
+ * local `time` (`HH:mm`) plus `delayMinutes`.
+ */
 export function backdateDataStore(
   dataStore,
   { daysAgo, time, delayMinutes = 0 },

@@ -28,7 +28,7 @@ export async function populateSampleData(platform, language) {
       });
       caseIdsByNumber.set(caseNumber, id);
     }
-    // The back-dated changes would otherwise open the first visit on a reminder.
+    // The back-dated changes would otherwise trigger the backup reminder.
     await dismissBackupReminder(dataStore);
   } finally {
     await dataStore.database.close();

@@ -19,7 +19,7 @@ export function PdfPage({ pdf, pageNumber, onError }) {
   const containerRef = useRef(null);
   const [imageUrl, setImageUrl] = useState(null);
   const reportError = useEffectEvent(error => {
-    // Unmounting cancels the render, which is no failure.
+    // Unmounting cancels the render, and that rejection is expected.
     if (containerRef.current) {
       onError(error);
     }
