@@ -7,12 +7,14 @@ export function IconOnlyButton({
   icon,
   label,
   isSubtle = false,
+  isDisabled = false,
   onPress,
   style,
 }) {
   return (
     <PressableView
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, style]}
     >

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, spacingScale } from '../theme';
 
@@ -34,7 +34,7 @@ export function PagedList({
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponentStyle={contentColumn}
       ListFooterComponentStyle={contentColumn}

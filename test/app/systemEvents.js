@@ -3,13 +3,13 @@ import { AppState, DeviceEventEmitter, Platform } from 'react-native';
 
 import { SAFE_AREA, waitUntilIdle } from '../renderApp';
 import { findAncestor } from './screenContent';
-import { querySheet, sendEvent } from './userActions';
+import { querySheet, sendEvent, waitUntilInteractive } from './userActions';
 
 export const KEYBOARD_HEIGHT = 336;
 
 async function emitDeviceEvent(eventName, event) {
   act(() => DeviceEventEmitter.emit(eventName, event));
-  await waitUntilIdle();
+  await waitUntilInteractive();
 }
 
 /** Android's back button, or the swipe from the left edge on iOS. */

@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/components/useDoubleTapBlock';
 import { createPickedFile } from '../platform/createTestPlatform';
-import { waitUntilIdle } from '../renderApp';
+import { advanceTime, waitUntilIdle } from '../renderApp';
 
 export function querySheet() {
   return screen.UNSAFE_queryByType('Modal');
@@ -27,7 +28,15 @@ export function getInput(label) {
 
 export async function sendEvent(element, eventName, ...parameters) {
   fireEvent(element, eventName, ...parameters);
+  await waitUntilInteractive();
+}
+
+/** A sheet that has just opened ignores taps. */
+export async function waitUntilInteractive() {
   await waitUntilIdle();
+  if (querySheet()) {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
 }
 
 export function pressControl(role, name) {

@@ -181,3 +181,12 @@ describe('the terms', () => {
     expect(getInput('After')).toHaveDisplayValue('');
   });
 });
+
+it('warns in the review of an agreement date before the last offer', async () => {
+  await renderValidForm();
+  await pickDateTime('Agreement date', '2026-01-08');
+
+  await pressButton('Confirm agreement');
+
+  expect(screen.getByText(/before the last offer or reply/)).toBeOnTheScreen();
+});

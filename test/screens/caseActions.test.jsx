@@ -100,6 +100,16 @@ describe('ending a case', () => {
     expect(screen.getByText('¥95,000')).toBeOnTheScreen();
   });
 
+  it('shows the reason for closing an agreed case', async () => {
+    await renderCaseDetail(addAgreement);
+
+    await chooseCaseAction('Close case');
+    await enterText('Reason', 'The new price applies.');
+    await pressButton('Close case');
+
+    expect(screen.getByText('The new price applies.')).toBeOnTheScreen();
+  });
+
   it('keeps the typed reason after a failed write', async () => {
     const { app } = await renderCaseDetail(addOffer);
     app.failOperations(/COMMIT/);

@@ -15,8 +15,8 @@ const TEN_THOUSANDS_COUNT = /^[1-9],?\d{0,3}(\.\d+)?$/;
 
 /**
  * An optional yen amount. The text stays as typed until the input loses the
- * focus; until then the hint shows how it is read. `describeAmount(amountYen)`
- * adds to that hint.
+ * focus, and the hint shows how it is read. `describeAmount(amountYen)` adds to
+ * the hint. An amount always has one, so that the form doesn't move on blur.
  */
 export function FormAmountInput({
   control,
@@ -33,6 +33,7 @@ export function FormAmountInput({
   const { amountYen = null } = parseAmountYen(text);
   const hasAmount = amountYen !== null;
   const isFormatted = text === formatAmountInput(amountYen);
+  const description = hasAmount && describeAmount?.(amountYen);
 
   function formatText() {
     if (hasAmount && !isFormatted) {
@@ -49,8 +50,8 @@ export function FormAmountInput({
       hint={
         hasAmount &&
         joinDetails([
-          !isFormatted && formatYen(amountYen),
-          describeAmount?.(amountYen),
+          !(isFormatted && description) && formatYen(amountYen),
+          description,
         ])
       }
       inputMode="decimal"

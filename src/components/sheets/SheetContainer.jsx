@@ -21,7 +21,7 @@ const DRAG_START_DISTANCE = 4;
 const DRAG_DISMISS_DISTANCE = 72;
 
 /** The surface of a sheet, with a handle that closes it by a tap or a drag. */
-export function SheetContainer({ onDismiss, children }) {
+export function SheetContainer({ isInteractive, onDismiss, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { translateY, panHandlers } = useDragToDismiss(onDismiss);
@@ -33,7 +33,12 @@ export function SheetContainer({ onDismiss, children }) {
     <KeyboardAvoidingView behavior="padding" style={styles.container}>
       <Animated.View
         onAccessibilityEscape={onDismiss}
-        style={[styles.sheet, insetStyle, { transform: [{ translateY }] }]}
+        style={[
+          styles.sheet,
+          !isInteractive && styles.inert,
+          insetStyle,
+          { transform: [{ translateY }] },
+        ]}
       >
         {children}
         <View {...panHandlers} style={styles.handleArea}>
@@ -85,6 +90,7 @@ const useStyles = createThemedStyles(theme => ({
     paddingTop: spacingScale.xxl,
     width: '100%',
   },
+  inert: { pointerEvents: 'box-only' },
   handleArea: { alignSelf: 'center', position: 'absolute', top: 0 },
   handleTarget: {
     alignItems: 'center',

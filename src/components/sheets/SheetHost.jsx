@@ -14,6 +14,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useIsMotionReduced, useThemeColors } from '../../theme';
+import { useDoubleTapBlock } from '../useDoubleTapBlock';
 import { SheetContainer } from './SheetContainer';
 import { SHEET_TITLE_ID } from './SheetLayout';
 
@@ -52,39 +53,32 @@ export function SheetHost({ children }) {
   const [sheet, setSheet] = useState(null);
   const [isVisible, setIsVisible] = useState(false);
   const requestRef = useRef(null);
+  const { isBlocked, startBlock } = useDoubleTapBlock();
 
-  const openSheet = useCallback(async (Component, props) => {
-    // Only a double tap can ask for a sheet while one covers the screen.
-    if (requestRef.current) {
-      return undefined;
-    }
-    Keyboard.dismiss();
-    setSheet({ Component, props });
-    setIsVisible(true);
-    return new Promise(resolve => {
-      requestRef.current = { resolve, phase: 'opening', result: undefined };
-    });
-  }, []);
-
-  function handleShow() {
-    if (requestRef.current?.phase === 'opening') {
-      requestRef.current.phase = 'open';
-    }
-  }
+  const openSheet = useCallback(
+    async (Component, props) => {
+      // Only a double tap can ask for a sheet while one covers the screen.
+      if (requestRef.current) {
+        return undefined;
+      }
+      Keyboard.dismiss();
+      // A sheet's confirming button arrives under the button that opened it.
+      startBlock();
+      setSheet({ Component, props });
+      setIsVisible(true);
+      return new Promise(resolve => {
+        requestRef.current = { resolve, isClosing: false, result: undefined };
+      });
+    },
+    [startBlock],
+  );
 
   function closeSheet(result) {
     const request = requestRef.current;
-    if (request && request.phase !== 'closing') {
-      request.phase = 'closing';
+    if (request && !request.isClosing) {
+      request.isClosing = true;
       request.result = result;
       setIsVisible(false);
-    }
-  }
-
-  // The second tap of a double tap lands on the backdrop of an opening sheet.
-  function handleBackdropPress() {
-    if (requestRef.current?.phase === 'open') {
-      closeSheet();
     }
   }
 
@@ -108,9 +102,8 @@ export function SheetHost({ children }) {
         {...dismissalProps}
         aria-labelledby={SHEET_TITLE_ID}
         isVisible={isVisible}
-        onModalShow={handleShow}
         onBackButtonPress={() => closeSheet()}
-        customBackdrop={<Backdrop onPress={handleBackdropPress} />}
+        customBackdrop={<Backdrop onPress={() => !isBlocked && closeSheet()} />}
         backdropOpacity={0.55}
         deviceWidth={windowSize.width}
         deviceHeight={windowSize.height}
@@ -122,7 +115,10 @@ export function SheetHost({ children }) {
         style={styles.modal}
       >
         {sheet && (
-          <SheetContainer onDismiss={() => closeSheet()}>
+          <SheetContainer
+            isInteractive={!isBlocked}
+            onDismiss={() => closeSheet()}
+          >
             <sheet.Component {...sheet.props} onClose={closeSheet} />
           </SheetContainer>
         )}
@@ -139,7 +135,6 @@ function Backdrop({ onPress }) {
       aria-hidden
       accessible={false}
       tabIndex={-1}
-      testID="sheet-backdrop"
       onPress={onPress}
       style={[styles.backdrop, { backgroundColor: theme.backdrop }]}
     />

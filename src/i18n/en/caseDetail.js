@@ -82,7 +82,7 @@ export const caseActions = {
     done: 'Case withdrawn',
   },
   endMessage:
-    'It ends without an agreement and becomes read-only for good. Its record stays, and you can renegotiate from it.',
+    'It ends without an agreement and becomes read-only for good. Its record stays, any draft is deleted, and you can renegotiate from it.',
   endMessage_agreed:
     'It moves to Closed for good. Its agreed terms and its record stay as they are.',
   endReason: 'Reason',

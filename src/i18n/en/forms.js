@@ -31,6 +31,8 @@ export const agreementForm = {
   reviewTitle: 'Record this agreement?',
   reviewMessage:
     'These terms can never be changed. The case becomes read-only: events, corrections and attachments end here.',
+  earlyDate:
+    'The agreement date is before the last offer or reply, of {{date}}.',
   saved: 'Agreement recorded',
   saveFailed: 'The agreement wasn’t saved',
 };

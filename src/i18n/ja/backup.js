@@ -97,6 +97,7 @@ export const databaseError = {
   },
   storageFull: {
     title: '端末の空き容量がありません',
-    message: 'データに変更はありません。空きを作ってから再試行してください。',
+    message:
+      'データに変更はありません。空き容量を確保してから再試行してください。',
   },
 };

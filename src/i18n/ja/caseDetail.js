@@ -21,7 +21,7 @@ export const timeline = {
   title: '交渉経緯',
   eventCount_other: '{{count}}件',
   jumpToLatest: '最新の記録へ',
-  original: '訂正前',
+  original: '（訂正前）',
   originalValue: '訂正前は{{value}}',
   recordedAt: '{{dateTime}} 記録',
   reason: '理由：{{reason}}',
@@ -59,7 +59,7 @@ export const caseActions = {
   },
   close: {
     title: '案件を終了',
-    hint: '合意しないまま終える',
+    hint: '合意に至らず終了する',
     hint_agreed: '合意事項を残して「終了」へ移す',
     question: 'この案件を終了しますか？',
     blocked: 'この案件は終了できません',
@@ -80,7 +80,7 @@ export const caseActions = {
     done: '案件を取り下げました',
   },
   endMessage:
-    '合意のないまま終了し、以後は閲覧のみになります。元には戻せません。記録は残り、ここから再交渉もできます。',
+    '合意のないまま終了し、以後は閲覧のみになります。元には戻せません。下書きは削除されますが、記録は残り、再交渉もできます。',
   endMessage_agreed:
     '「終了」タブへ移り、元には戻せません。合意事項と記録はそのまま残ります。',
   endReason: '終了理由',
@@ -103,13 +103,13 @@ export const caseActions = {
     isInDiscussion: 'この案件はまだ協議中です',
     isAgreed: 'この案件はすでに合意済みです',
     hasEnded: 'この案件はすでに終了しています',
-    hasEvents: '記録のある案件は、経緯を守るため残ります',
+    hasEvents: '記録がある案件は削除できません',
   },
 };
 
 export const pdfPreview = {
   title: 'PDFプレビュー',
-  audienceQuestion: 'どちら向けのPDFですか？',
+  audienceQuestion: 'PDFの用途を選択',
   audience: {
     internal: {
       title: '社内用',

@@ -44,7 +44,7 @@ export const caseList = {
 };
 
 export const eventSearch = {
-  title: '記録の中を検索',
+  title: '記録内を検索',
   linkHint: '内容と添付資料名から「{{searchText}}」を探す',
   search: '内容・添付資料名で検索',
   prompt: '検索する語句を入力してください',

@@ -24,7 +24,8 @@ export const errors = {
   amountGrouping: 'カンマの位置を確認してください（3桁ごと）',
   amountTooLarge: '記録できるのは999,999,999,999円までです',
   amountAmbiguous: '2通りに読める金額です。すべての桁を入力してください',
-  amountRange: '金額は1つだけ入力し、幅は文章で記録してください',
+  amountRange:
+    '金額は1つだけ入力してください。幅がある場合は文章で補足してください',
   amountUnreadable: '金額だけを入力してください（例：48,500、120万）',
 
   tooManyAttachments: '添付できるのは1つの記録につき20件までです',
@@ -39,7 +40,7 @@ export const errors = {
   passwordMismatch: 'パスワードが一致しません',
   wrongPassword: 'パスワードが違います',
   insufficientSpace:
-    '{{requiredSize}}の空き容量が必要ですが、残りは{{freeSize}}です。空きを作ってから、もう一度お試しください。',
+    '{{requiredSize}}の空き容量が必要ですが、残りは{{freeSize}}です。空き容量を確保してから、もう一度お試しください。',
   invalidArchive:
     'ファイルが途中で切れているか、ZIP形式ではありません。バックアップを端末にコピーし直してください。',
   foreignArchive:
@@ -57,7 +58,7 @@ export const errors = {
   actionBlocked: 'この案件の現在の状況では実行できません',
   caseNotFound: 'この案件は見つかりません',
   storageFull:
-    '端末の空き容量が不足しています。空きを作ってから、もう一度お試しください',
+    '端末の空き容量が不足しています。空き容量を確保してから、もう一度お試しください',
   pdfTimeout: 'PDFの作成が時間内に終わりませんでした。もう一度お試しください',
   unexpected:
     '端末でエラーが発生しました（{{message}}）。もう一度お試しください。',

@@ -20,7 +20,7 @@ export const eventForm = {
   date: '日付',
   time: '時刻',
   otherZone: '入力時のタイムゾーン（{{offset}}）の日時です',
-  summaryLabel: '記録',
+  summaryLabel: '種別・発言者',
   addContact: '連絡手段・出席者を追加',
   attendeesPlaceholder: '双方の出席者の氏名',
   difference: {
@@ -69,11 +69,11 @@ export const attachments = {
   openFailed: 'ファイルを開けませんでした',
   earlier: '添付済みの資料',
   earlierHint:
-    '誤った資料にチェックを付けると「差し替え済み」になります。保存は続き、取引先共有用のPDFからは除かれます。',
+    '誤った資料にチェックを付けると「差し替え済み」になります。ファイルは残りますが、取引先共有用のPDFからは除かれます。',
   supersede: '{{name}} を差し替え済みにする',
   lowStorageTitle: '空き容量がわずかです',
   lowStorageMessage:
-    '端末の空き容量は残り{{freeSpace}}で、ファイルのコピーに失敗するおそれがあります。先に空きを作ることをおすすめします。',
+    '端末の空き容量は残り{{freeSpace}}で、ファイルのコピーに失敗するおそれがあります。先に空き容量を確保することをおすすめします。',
   attachAnyway: 'このまま添付',
   missingTitle: 'ファイルが見つかりません',
   missingMessage:

@@ -31,6 +31,8 @@ export const agreementForm = {
   reviewTitle: 'この内容で合意を記録しますか？',
   reviewMessage:
     '合意事項はあとから変更できません。案件は閲覧のみになり、記録・訂正・添付資料も追加できなくなります。',
+  earlyDate:
+    '合意日が、最後の提示・回答（{{date}}）より前の日付になっています。',
   saved: '合意を記録しました',
   saveFailed: '合意を記録できませんでした',
 };

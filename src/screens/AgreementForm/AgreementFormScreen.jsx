@@ -40,7 +40,7 @@ function AgreementForm({ detail, draft }) {
   const { clock } = usePlatform();
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
-  const { id: caseId, personInCharge, priceBasis } = detail.caseRecord;
+  const { id: caseId, personInCharge } = detail.caseRecord;
   const form = useSchemaForm(createAgreementSchema(clock), {
     defaultValues: draft?.values ?? buildAgreementFormValues(clock),
     // Confirm is disabled while a field is invalid, so errors can't wait for it.
@@ -55,7 +55,7 @@ function AgreementForm({ detail, draft }) {
   const confirmation = useConfirmAgreement();
 
   async function saveAgreement(agreement) {
-    if (await openSheet(ReviewAgreementSheet, { agreement, priceBasis })) {
+    if (await openSheet(ReviewAgreementSheet, { agreement, detail })) {
       await commitDraft(() =>
         confirmation.mutateAsync({ caseId, values: form.getValues() }),
       );

@@ -23,7 +23,7 @@ export function Timeline({ detail, savedEventId, header }) {
   // Agreeing or ending the case shows its result at the top.
   const tab = getCaseTab(caseRecord.status);
   useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0 });
+    listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [listRef, tab]);
 
   const renderItem = useCallback(

@@ -35,6 +35,7 @@ const FLOATING_BUTTON_CLEARANCE = 96;
 export function CaseBrowser() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const listRef = useRef(null);
   const [filter, setFilter] = useState(INITIAL_FILTER);
   const summariesQuery = useCaseSummaries(filter);
@@ -44,11 +45,17 @@ export function CaseBrowser() {
 
   function changeFilter(changes) {
     setFilter(current => ({ ...current, ...changes }));
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   function selectTab(tab) {
     changeFilter({ tab, lastSpeaker: null });
+  }
+
+  // The new case has to be in the list when the user returns to it.
+  function openCaseForm() {
+    changeFilter(INITIAL_FILTER);
+    navigation.navigate('NewCase');
   }
 
   return (
@@ -102,7 +109,7 @@ export function CaseBrowser() {
           />
         )}
       </QueryView>
-      <NewCaseButton />
+      <NewCaseButton onPress={openCaseForm} />
     </>
   );
 }
@@ -140,10 +147,9 @@ function EventSearchLink({ searchText }) {
   );
 }
 
-function NewCaseButton() {
+function NewCaseButton({ onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const bottom = Math.max(
     useSafeAreaInsets().bottom + spacingScale.xs,
     spacingScale.lg,
@@ -153,7 +159,7 @@ function NewCaseButton() {
       <AppButton
         icon="plus"
         label={t('caseForm.newTitle')}
-        onPress={() => navigation.navigate('NewCase')}
+        onPress={onPress}
         style={styles.floatingButton}
       />
     </View>

@@ -9,6 +9,7 @@ import { InlineRow } from '../../components/InlineRow';
 import { LinkButton } from '../../components/LinkButton';
 import { AttachmentRow } from '../../components/record/AttachmentRow';
 import { RowGroup } from '../../components/RowGroup';
+import { useDoubleTapBlock } from '../../components/useDoubleTapBlock';
 import { isExchangeType } from '../../domain/eventTypes';
 import { spacingScale } from '../../theme';
 
@@ -22,6 +23,13 @@ export function AttachmentsField({ control, onAttach }) {
   } = useNonTextField({ control, name: 'attachments' });
   const type = useWatch({ control, name: 'type' });
   const areNamesPrinted = attachments.length > 0 && isExchangeType(type);
+  const { isBlocked, startBlock } = useDoubleTapBlock();
+
+  function removeAttachment(removedId) {
+    startBlock();
+    setValue(attachments.filter(({ id }) => id !== removedId));
+  }
+
   return (
     <InputFrame
       {...frameProps}
@@ -49,12 +57,11 @@ export function AttachmentsField({ control, onAttach }) {
               <IconOnlyButton
                 icon="close"
                 isSubtle
+                isDisabled={isBlocked}
                 label={t('attachments.remove', {
                   name: attachment.originalName,
                 })}
-                onPress={() =>
-                  setValue(attachments.filter(({ id }) => id !== attachment.id))
-                }
+                onPress={() => removeAttachment(attachment.id)}
                 style={styles.removeButton}
               />
             </AttachmentRow>

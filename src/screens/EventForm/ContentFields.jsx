@@ -7,12 +7,12 @@ import { InlineRow } from '../../components/InlineRow';
 import { SegmentedSelector } from '../../components/SegmentedSelector';
 import {
   CONTENT_TYPES,
-  getDefaultSpeaker,
   getValidSpeakers,
   isExchangeType,
 } from '../../domain/eventTypes';
 import { MAX_BODY_LENGTH } from '../../domain/limits';
 import { EventAmountField } from './EventAmountField';
+import { getSpeakerForType } from './getSpeakerForType';
 import { OccurredAtField } from './OccurredAtField';
 
 /** What was said: the fields that an event and its corrections share. */
@@ -33,8 +33,9 @@ export function ContentFields({
 
   function selectType(selectedType) {
     if (selectedType !== type) {
+      const selectedSpeaker = getSpeakerForType(selectedType, form.getValues());
       setFieldValue('type', selectedType);
-      setFieldValue('speaker', getDefaultSpeaker(selectedType));
+      setFieldValue('speaker', selectedSpeaker);
     }
   }
 

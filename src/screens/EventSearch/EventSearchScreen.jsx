@@ -28,7 +28,7 @@ export function EventSearchScreen({ route }) {
 
   function changeInputText(text) {
     setInputText(text);
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
