@@ -101,6 +101,14 @@ describe('the timeline', () => {
     );
   });
 
+  it('shows a missing amount as "no record"', async () => {
+    await renderCaseDetail((dataStore, caseId) =>
+      addTestEvent(dataStore, caseId, { amount: '', body: 'No figure yet.' }),
+    );
+
+    expect(getButton('No figure yet.')).toHaveTextContent(/no record/);
+  });
+
   it('scrolls to a saved event', async () => {
     await renderCaseDetail(async (dataStore, caseId) => {
       for (let round = 0; round < 15; round += 1) {

@@ -37,6 +37,12 @@ describe('a new case', () => {
     expect(listCaseNumbers()).toEqual([1]);
   });
 
+  it("says that the partner's copy prints the case name", async () => {
+    await renderNewCaseForm();
+
+    expect(screen.getByText('Printed in the partner’s copy')).toBeOnTheScreen();
+  });
+
   it('starts on the local date when the UTC date is the day before', async () => {
     await renderNewCaseForm({ now: '2027-04-01T08:30:00+09:00' });
 

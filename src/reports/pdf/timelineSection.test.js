@@ -1,0 +1,28 @@
+import { buildCorrection, buildEvent } from '../../../test/domainBuilders';
+import { renderText } from '../../../test/renderReport';
+
+it.each([
+  ['us', 'Offer Us'],
+  ['counterparty', 'Offer Counterparty'],
+])(
+  'names the speaker %s by role in the internal copy',
+  (speaker, expectedText) => {
+    expect(renderText({ events: [buildEvent({ speaker })] })).toContain(
+      expectedText,
+    );
+  },
+);
+
+it('labels only the latest correction as effective', () => {
+  const offer = buildEvent({ amountYen: 1220 });
+  const events = [
+    offer,
+    buildCorrection(offer, { seq: 2, amountYen: 121 }),
+    buildCorrection(offer, { seq: 3, amountYen: 122 }),
+  ];
+
+  expect(renderText({ events }).match(/Corrects No\. 1 \w+/g)).toEqual([
+    'Corrects No. 1 Superseded',
+    'Corrects No. 1 Effective',
+  ]);
+});
