@@ -178,8 +178,20 @@ describe('events', () => {
 
     expect(rows.slice(1)).toMatchObject([
       { Attachments: '', 'Superseded attachments': 'wrong.pdf' },
-      { Attachments: 'quote.pdf', 'Superseded attachments': '' },
+      { Attachments: 'quote.pdf', 'Superseded attachments': 'wrong.pdf' },
     ]);
+  });
+
+  it("lists the original's attachments on the effective row", async () => {
+    const pickedFile = createPickedFile(platform, { name: 'quote.pdf' });
+    const eventId = await addTestEvent(dataStore, caseId, {
+      attachments: [await importAttachment(dataStore, pickedFile)],
+    });
+    await addTestCorrection(dataStore, caseId, eventId, { amount: '122' });
+
+    const { rows } = await exportTable('events');
+
+    expect(rows.at(-1).Attachments).toBe('quote.pdf');
   });
 
   it('writes a time in the offset that it was entered with', async () => {

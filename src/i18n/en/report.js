@@ -32,6 +32,7 @@ export const report = {
     attachments: 'No attachments.',
   },
   label: {
+    caseNumber: 'Case number',
     contents: 'Contents',
     firstEvent: 'First event',
     lastEvent: 'Last event',

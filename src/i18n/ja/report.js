@@ -9,7 +9,7 @@ export const report = {
     contents: '価格提示と回答',
     type: { reply: '回答' },
     field: {
-      partnerName: '貴社名',
+      partnerName: '貴社名（敬称略）',
       theirConfirmer: '貴社確認者',
       companyName: '当社名',
       personInCharge: '当社担当者',
@@ -31,6 +31,7 @@ export const report = {
     attachments: '添付資料はありません。',
   },
   label: {
+    caseNumber: '案件番号',
     contents: '記載範囲',
     firstEvent: '初回交渉日',
     lastEvent: '最終対応日',
@@ -40,7 +41,7 @@ export const report = {
     dateTime: '日時',
     date: '日付',
     typeAndSpeaker: '種別・発言者',
-    amountChange: '同じ発言者の前回比',
+    amountChange: '各社の前回提示との差額',
     changedField: '変更項目',
     oldValue: '変更前',
     newValue: '変更後',

@@ -150,11 +150,12 @@ function getValidity({ event, entry }) {
   return event === entry.effective ? 'effective' : 'supersededEvent';
 }
 
+// The effective row lists all of the entry's files, so that it stands alone.
 function joinAttachmentNames({ event, entry }, { isSuperseded }) {
   return entry.attachments
     .filter(
       attachment =>
-        attachment.eventId === event.id &&
+        (event === entry.effective || attachment.eventId === event.id) &&
         attachment.isSuperseded === isSuperseded,
     )
     .map(attachment => attachment.originalName)

@@ -107,6 +107,7 @@ function buildInternalRows(entry) {
     isVoid: entry.isVoid,
     effectiveNumber: entry.effective.seq,
     effectiveAmountYen: entry.effective.amountYen,
+    effectiveTime: copyEntryTime(entry),
     supersededFields: listChangedFields(event, entry.effective),
     correction:
       index === 0

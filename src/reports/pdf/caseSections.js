@@ -14,8 +14,8 @@ export function renderSummary(report, context) {
 
   return renderPropertyTable([
     [
+      [t('report.label.caseNumber'), `#${report.caseNumber}`],
       [t('record.field.status'), t(`record.status.${report.status}`)],
-      [t('report.label.contents'), t(`report.${report.audience}.contents`)],
     ],
     [
       internal
@@ -32,6 +32,7 @@ export function renderSummary(report, context) {
       t(`record.field.${field}`),
       formatOptionalDate(agreement?.[field]),
     ]),
+    [[t('report.label.contents'), t(`report.${report.audience}.contents`)]],
     ...(internal ? listInternalProperties(internal, t) : []),
   ]);
 }

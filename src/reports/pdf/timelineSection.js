@@ -10,7 +10,7 @@ import { markup } from './markup';
 const MAX_COLUMN_BODY_LENGTH = 300;
 
 export function renderTimeline({ rows, internal }, context) {
-  const { t, formatter } = context;
+  const { t, formatter, renderAmount } = context;
   if (rows.length === 0) {
     return renderEmptyMessage(t('report.empty.timeline'));
   }
@@ -25,7 +25,12 @@ export function renderTimeline({ rows, internal }, context) {
       heading: t('report.label.dateTime'),
       className: 'time',
       renderCell: row =>
-        renderValue(row, 'occurredAt', formatter.formatOccurredAt(row)),
+        renderTrendValue(
+          row,
+          'occurredAt',
+          formatter.formatOccurredAt(row),
+          () => formatter.formatOccurredAt(row.effectiveTime),
+        ),
     },
     {
       heading: t('report.label.typeAndSpeaker'),
@@ -39,7 +44,10 @@ export function renderTimeline({ rows, internal }, context) {
     {
       heading: t('record.field.amountYen'),
       className: 'compact amount',
-      renderCell: row => renderAmounts(row, context),
+      renderCell: row =>
+        renderTrendValue(row, 'amountYen', renderAmount(row.amountYen), () =>
+          renderAmount(row.effectiveAmountYen),
+        ),
     },
   ];
   return [
@@ -91,16 +99,16 @@ function renderTypeAndSpeaker(row, { t, translateTerm, getSpeakerName }) {
   ];
 }
 
-// The trend lists a corrected amount under the number of the original.
-function renderAmounts(row, { renderAmount }) {
-  const hasCorrectedAmount =
-    !row.correction &&
-    !row.isVoid &&
-    row.supersededFields?.includes('amountYen');
+/**
+ * An original's value, and under it the one that replaced it: the trend lists
+ * the effective time and amount under the number of the original.
+ */
+function renderTrendValue(row, field, content, renderEffectiveContent) {
+  const isCorrected =
+    !row.correction && !row.isVoid && row.supersededFields?.includes(field);
   return [
-    renderValue(row, 'amountYen', renderAmount(row.amountYen)),
-    hasCorrectedAmount &&
-      markup`<p>${renderAmount(row.effectiveAmountYen)}</p>`,
+    renderValue(row, field, content),
+    isCorrected && markup`<p>${renderEffectiveContent()}</p>`,
   ];
 }
 

@@ -1,4 +1,8 @@
-import { buildCorrection, buildEvent } from '../../../test/domainBuilders';
+import {
+  buildCorrection,
+  buildEvent,
+  parseTokyoTime,
+} from '../../../test/domainBuilders';
 import { renderText } from '../../../test/renderReport';
 
 it.each([
@@ -25,4 +29,16 @@ it('labels only the latest correction as effective', () => {
     'Corrects No. 1 Superseded',
     'Corrects No. 1 Effective',
   ]);
+});
+
+it("prints a corrected time under the original's", () => {
+  const reply = buildEvent({ occurredAt: parseTokyoTime('2026-11-10T10:00') });
+  const correction = buildCorrection(reply, {
+    seq: 2,
+    occurredAt: parseTokyoTime('2026-11-09T10:00'),
+  });
+
+  expect(renderText({ events: [reply, correction] })).toContain(
+    '~10 Nov 2026, 10:00~ 9 Nov 2026, 10:00',
+  );
 });
