@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { spacingScale, useThemeColors } from '../theme';
+import { cornerRadius, spacingScale, useThemeColors } from '../theme';
 import { AppIcon } from './AppIcon';
 import { ThemedTextInput } from './form/ThemedTextInput';
 import { IconOnlyButton } from './IconOnlyButton';
@@ -53,7 +53,7 @@ export function SearchInput({ label, value, isBusy = false, onChange }) {
 const styles = StyleSheet.create({
   box: {
     alignItems: 'center',
-    borderRadius: spacingScale.lg,
+    borderRadius: cornerRadius.control,
     flexDirection: 'row',
     padding: 0,
     paddingLeft: 14,

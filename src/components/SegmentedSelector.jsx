@@ -4,8 +4,8 @@ import { groupDigits } from '../domain/numberText';
 import {
   cornerRadius,
   createThemedStyles,
+  MAX_FIXED_FONT_SCALE,
   MIN_TARGET_SIZE,
-  spacingScale,
   useIsMotionReduced,
 } from '../theme';
 import { AppText } from './AppText';
@@ -13,8 +13,6 @@ import { PressableView } from './PressableView';
 import { Surface } from './Surface';
 
 const SELECTION_DURATION_MS = 180;
-// Three segments share one line, and larger labels would break inside a word.
-const MAX_FONT_SCALE = 1.3;
 
 /**
  * `options` are `{ value, label, itemCount }`, the count being optional. `role`
@@ -58,7 +56,7 @@ function Segment({ label, itemCount, isTab, isSelected, onPress }) {
         color="textSecondary"
         tone={isSelected ? 'orange' : undefined}
         isCentered
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
       >
         {label}
       </AppText>
@@ -66,7 +64,7 @@ function Segment({ label, itemCount, isTab, isSelected, onPress }) {
         <View style={[styles.badge, isSelected && styles.selectedBadge]}>
           <AppText
             variant="pill"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             color={isSelected ? 'onPrimary' : 'textSecondary'}
           >
             {groupDigits(itemCount)}
@@ -95,7 +93,11 @@ function useHighlightStyle(isSelected) {
 }
 
 const useStyles = createThemedStyles(theme => ({
-  track: { borderRadius: spacingScale.lg, flexDirection: 'row', padding: 2 },
+  track: {
+    borderRadius: cornerRadius.control,
+    flexDirection: 'row',
+    padding: 2,
+  },
   segment: {
     alignContent: 'center',
     alignItems: 'center',

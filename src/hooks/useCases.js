@@ -22,8 +22,9 @@ import {
   listCaseSummaries,
   listPartnerSuggestions,
 } from '../storage/summaryRepository';
-import { useDataStore, useServiceMutation } from './useDataStore';
+import { useDataStore } from './useDataStore';
 import { usePagedQuery } from './usePagedQuery';
+import { useServiceMutation } from './useServiceMutation';
 import { SETTINGS_KEY } from './useSettings';
 
 /** The prefix of every query that a write to a case can change. */

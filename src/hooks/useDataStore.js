@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { createContext, useContext, useEffect } from 'react';
 import { cleanUpFiles, clearCache } from '../services/cleanUpFiles';
 import { openDataStore } from '../services/openDataStore';
@@ -30,17 +30,4 @@ export function useLaunchCleanUp() {
       cleanUpFiles(dataStore);
     }
   }, [dataStore, platform]);
-}
-
-/** Calls `service(dataStore, input)`, then reloads the queries of `queryKeys`. */
-export function useServiceMutation(service, ...queryKeys) {
-  const dataStore = useDataStore();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: input => service(dataStore, input),
-    onSuccess: () =>
-      Promise.all(
-        queryKeys.map(queryKey => queryClient.invalidateQueries({ queryKey })),
-      ),
-  });
 }

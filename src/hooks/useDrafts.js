@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { discardDraft, saveDraft } from '../services/drafts';
 import { getDrafts } from '../storage/draftRepository';
 import { CASES_KEY } from './useCases';
-import { useDataStore, useServiceMutation } from './useDataStore';
+import { useDataStore } from './useDataStore';
+import { useServiceMutation } from './useServiceMutation';
 
 const DRAFTS_KEY = [...CASES_KEY, 'drafts'];
 

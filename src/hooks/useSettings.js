@@ -7,8 +7,9 @@ import {
 import { DEFAULT_SETTINGS } from '../domain/settings';
 import { dismissBackupReminder, updatePreferences } from '../services/settings';
 import { getSettings } from '../storage/settingsRepository';
-import { useDataStore, useServiceMutation } from './useDataStore';
+import { useDataStore } from './useDataStore';
 import { usePlatform } from './usePlatform';
+import { useServiceMutation } from './useServiceMutation';
 
 export const SETTINGS_KEY = ['settings'];
 

@@ -2,8 +2,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../components/feedback/showToast';
-import { useIsRestored } from '../hooks/useBackup';
 import { useLaunchCleanUp } from '../hooks/useDataStore';
+import { useIsRestored } from '../hooks/useRestore';
 import { AgreementFormScreen } from '../screens/AgreementForm/AgreementFormScreen';
 import { BackupScreen } from '../screens/Backup/BackupScreen';
 import { CaseDetailScreen } from '../screens/CaseDetail/CaseDetailScreen';
@@ -77,11 +77,6 @@ export function AppNavigator({ startUpError, onRetry }) {
               component={SettingsScreen}
               options={buildTitleOptions('settings.title')}
             />
-            <Screen
-              name="Backup"
-              component={BackupScreen}
-              options={buildTitleOptions('backup.title')}
-            />
             <Group screenOptions={formOptions}>
               <Screen
                 name="NewCase"
@@ -106,6 +101,11 @@ export function AppNavigator({ startUpError, onRetry }) {
             </Group>
           </>
         )}
+        <Screen
+          name="Backup"
+          component={BackupScreen}
+          options={buildTitleOptions('backup.title')}
+        />
         <Screen
           name="Restore"
           component={RestoreScreen}

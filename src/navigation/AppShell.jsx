@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { LoadingView } from '../components/feedback/QueryView';
+import { LoadingView } from '../components/feedback/LoadingView';
 import { RootErrorBoundary } from '../components/feedback/RootErrorBoundary';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { SheetHost } from '../components/sheets/SheetHost';

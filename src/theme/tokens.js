@@ -3,6 +3,7 @@ export const spacingScale = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 };
 export const cornerRadius = {
   input: 12,
   button: 14,
+  control: 16,
   surface: 18,
   sheet: 24,
   round: 999,
@@ -10,6 +11,8 @@ export const cornerRadius = {
 
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
+// For the title and tabs that stay above the list, which would crowd it out.
+export const MAX_FIXED_FONT_SCALE = 1.3;
 export const FONT_FAMILY = 'Inter';
 
 /** Centres content at a readable width, with the screen's side margins. */

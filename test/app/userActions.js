@@ -9,7 +9,7 @@ export function querySheet() {
 }
 
 /** Queries for what a finger can reach: the open sheet, or else the screen. */
-export function getTopLayer() {
+function getTopLayer() {
   const sheet = querySheet();
   return sheet ? within(sheet) : screen;
 }

@@ -8,7 +8,6 @@ import { Dimensions, StyleSheet } from 'react-native';
 
 import {
   addAgreement,
-  addMixedHistory,
   addOffer,
   renderCaseDetail,
   renderCaseList,
@@ -16,6 +15,7 @@ import {
 import { findAncestor, getLabel } from '../app/screenContent';
 import { getScrollView } from '../app/systemEvents';
 import { getButton, openEvent, pressButton } from '../app/userActions';
+import { addMixedHistory } from '../mixedHistory';
 
 const getStyle = element => StyleSheet.flatten(element.props.style) ?? {};
 

@@ -3,7 +3,6 @@ import { ScrollView } from 'react-native';
 
 import {
   addAgreement,
-  addMixedHistory,
   addOffer,
   addOfferAndReply,
   renderCaseDetail,
@@ -26,6 +25,7 @@ import {
   sendEvent,
 } from '../app/userActions';
 import { addTestEvent, buildTokyoInstant } from '../builders';
+import { addMixedHistory } from '../mixedHistory';
 import { advanceTime } from '../renderApp';
 
 describe('the amounts', () => {

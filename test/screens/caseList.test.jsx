@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import {
   addAgreement,
-  addMixedHistory,
   addOffer,
   addOfferAndReply,
   endTestCase,
@@ -20,6 +19,7 @@ import {
   saveForm,
 } from '../app/userActions';
 import { addTestEvent, createTestCase } from '../builders';
+import { addMixedHistory } from '../mixedHistory';
 import { killApp, renderApp } from '../renderApp';
 
 const getCaseRow = caseNumber => getButton(new RegExp(`Case #${caseNumber},`));

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  addMixedHistory,
   addOfferAndReply,
   addOfferWithFile,
   renderCaseDetail,
@@ -23,6 +22,7 @@ import {
   setSwitch,
 } from '../app/userActions';
 import { addTestEvent } from '../builders';
+import { addMixedHistory } from '../mixedHistory';
 
 const REASON_LABEL = 'Reason for the correction';
 const STRUCK_STYLE = { textDecorationLine: 'line-through' };

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../theme';
 import { AppText } from '../AppText';
+import { HeadingText } from '../HeadingText';
 import { IconTile } from '../IconTile';
 
 /** An empty, error or result state. `children` are its next steps. */
@@ -9,27 +10,13 @@ export function MessageView({ icon, tone, title, message, children }) {
     <View style={styles.view}>
       <IconTile icon={icon} tone={tone} variant="large" />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
+        <HeadingText isCentered>{title}</HeadingText>
         <AppText variant="small" color="textSecondary" isCentered>
           {message}
         </AppText>
       </View>
       {children}
     </View>
-  );
-}
-
-/** Fills a screen with centred content, which scrolls if it has to. */
-export function CenteredScreen({ children }) {
-  return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.screen}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -44,5 +31,4 @@ const styles = StyleSheet.create({
     width: '100%',
   },
   text: { alignSelf: 'stretch', gap: 6, marginBottom: 6 },
-  screen: { flexGrow: 1, justifyContent: 'center', paddingBottom: 56 },
 });

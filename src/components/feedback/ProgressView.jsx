@@ -1,7 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 import { cornerRadius, createThemedStyles, useThemeColors } from '../../theme';
 import { CaptionText } from '../AppText';
-import { CenteredScreen, MessageView } from './MessageView';
+import { CenteredScreen } from './CenteredScreen';
+import { MessageView } from './MessageView';
 
 /** Long work. `percent` is 0 to 100, or absent where it can't be known. */
 export function ProgressView({ percent, ...messageProps }) {

@@ -3,7 +3,7 @@ import { spacingScale } from '../../theme';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 
-/** What stands in the way of an action, one text a line. */
+/** The reasons that an action is blocked, one text a line. */
 export function ReasonList({ reasons }) {
   return (
     <View style={styles.list}>

@@ -1,6 +1,6 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FailureView } from './QueryView';
+import { FailureView } from './FailureView';
 
 export class RootErrorBoundary extends Component {
   state = { error: null };

@@ -21,7 +21,9 @@ export function TermList({ form, sourceCase }) {
   const terms = useFieldArray({ control: form.control, name: 'terms' });
   const sourceTerms = sourceCase?.agreement?.terms ?? [];
   // A resumed draft can already hold the copied items.
-  const [canCopy, setCanCopy] = useState(() => listUncopiedTerms().length > 0);
+  const [canCopySourceTerms, setCanCopySourceTerms] = useState(
+    () => listUncopiedTerms().length > 0,
+  );
 
   function listUncopiedTerms() {
     const itemNames = form.getValues('terms').map(term => term.itemName);
@@ -36,7 +38,7 @@ export function TermList({ form, sourceCase }) {
       ...typedTerms,
       ...buildRenegotiatedTerms(listUncopiedTerms()),
     ]);
-    setCanCopy(false);
+    setCanCopySourceTerms(false);
   }
 
   function addTerm() {
@@ -61,7 +63,7 @@ export function TermList({ form, sourceCase }) {
 
   return (
     <>
-      {canCopy && (
+      {canCopySourceTerms && (
         <RowGroup>
           <IconRow
             icon="content-copy"

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ButtonPair } from '../../components/ButtonPair';
 import { useUserAction } from '../../components/feedback/useUserAction';
 import { IconRow } from '../../components/IconRow';
-import { useConfirmDraftLoss } from '../../components/record/useOpenEventForm';
+import { useConfirmDraftLoss } from '../../components/record/useConfirmDraftLoss';
 import { ConfirmDeletionSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { Surface } from '../../components/Surface';

@@ -10,7 +10,12 @@ import { HeadingText } from '../../components/HeadingText';
 import { Surface } from '../../components/Surface';
 import { getCaseTab, isTerminalStatus } from '../../domain/caseStatus';
 import { listTimelineRows } from '../../domain/timeline';
-import { contentColumn, spacingScale, useIsMotionReduced } from '../../theme';
+import {
+  contentColumn,
+  MIN_TARGET_SIZE,
+  spacingScale,
+  useIsMotionReduced,
+} from '../../theme';
 import { CaseHistoryLink } from './CaseHistoryLink';
 import { TimelineRow } from './TimelineRow';
 
@@ -139,7 +144,7 @@ function NoEventsView({ status }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignContent: 'center', marginTop: 2, minHeight: 44 },
+  heading: { alignContent: 'center', marginTop: 2, minHeight: MIN_TARGET_SIZE },
   title: { alignItems: 'baseline', columnGap: 6 },
   empty: { marginVertical: spacingScale.md, padding: 0 },
   footer: {

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../components/feedback/showToast';
 import { useUserAction } from '../../components/feedback/useUserAction';
+import { useConfirmDraftLoss } from '../../components/record/useConfirmDraftLoss';
 import { useOpenCase } from '../../components/record/useOpenCase';
-import {
-  useConfirmDraftLoss,
-  useOpenEventForm,
-} from '../../components/record/useOpenEventForm';
+import { useOpenEventForm } from '../../components/record/useOpenEventForm';
 import { ConfirmDeletionSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { useTextInputSheet } from '../../components/sheets/useTextInputSheet';

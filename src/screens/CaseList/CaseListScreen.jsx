@@ -6,7 +6,7 @@ import { QueryView } from '../../components/feedback/QueryView';
 import { IconOnlyButton } from '../../components/IconOnlyButton';
 import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
 import { useHasCases } from '../../hooks/useCases';
-import { contentColumn, spacingScale } from '../../theme';
+import { contentColumn, MAX_FIXED_FONT_SCALE, spacingScale } from '../../theme';
 import { CaseBrowser } from './CaseBrowser';
 import { FirstLaunchView } from './FirstLaunchView';
 
@@ -21,7 +21,11 @@ export function CaseListScreen({ navigation }) {
           <AppText variant="pill" tone="orange" style={styles.appName}>
             {t('common.appName')}
           </AppText>
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+          <AppText
+            role="heading"
+            variant="display"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          >
             {t('caseList.title')}
           </AppText>
         </View>

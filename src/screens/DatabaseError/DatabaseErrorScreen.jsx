@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { CaptionText } from '../../components/AppText';
-import {
-  CenteredScreen,
-  MessageView,
-} from '../../components/feedback/MessageView';
+import { CenteredScreen } from '../../components/feedback/CenteredScreen';
+import { MessageView } from '../../components/feedback/MessageView';
 
 const EXPLAINED_CODES = ['newerDatabase', 'storageFull'];
 

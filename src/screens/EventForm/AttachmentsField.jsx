@@ -21,8 +21,9 @@ export function AttachmentsField({ control, onAttach }) {
     errorCode,
     frameProps,
   } = useNonTextField({ control, name: 'attachments' });
-  const type = useWatch({ control, name: 'type' });
-  const areNamesPrinted = attachments.length > 0 && isExchangeType(type);
+  const [type, isVoid] = useWatch({ control, name: ['type', 'isVoid'] });
+  const areNamesPrinted =
+    attachments.length > 0 && isExchangeType(type) && !isVoid;
   const { isBlocked, startBlock } = useDoubleTapBlock();
 
   function removeAttachment(removedId) {

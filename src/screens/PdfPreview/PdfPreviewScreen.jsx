@@ -4,13 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { AppText, CaptionText } from '../../components/AppText';
 import { BottomActionBar } from '../../components/BottomActionBar';
-import {
-  CenteredScreen,
-  MessageView,
-} from '../../components/feedback/MessageView';
+import { CenteredScreen } from '../../components/feedback/CenteredScreen';
+import { FailureView } from '../../components/feedback/FailureView';
+import { MessageView } from '../../components/feedback/MessageView';
 import { NoticeBanner } from '../../components/feedback/NoticeBanner';
 import { ProgressView } from '../../components/feedback/ProgressView';
-import { FailureView } from '../../components/feedback/QueryView';
 import { showErrorToast } from '../../components/feedback/showToast';
 import { useUserAction } from '../../components/feedback/useUserAction';
 import { InlineRow } from '../../components/InlineRow';

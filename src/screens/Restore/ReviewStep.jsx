@@ -7,15 +7,13 @@ import { ColumnPair } from '../../components/ColumnPair';
 import { NoticeBanner } from '../../components/feedback/NoticeBanner';
 import { IconRow } from '../../components/IconRow';
 import { PropertyRow } from '../../components/PropertyRow';
+import { listRecordCounts } from '../../components/record/listRecordCounts';
 import { RowGroup } from '../../components/RowGroup';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Surface } from '../../components/Surface';
-import { groupDigits } from '../../domain/numberText';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useBackupStatus } from '../../hooks/useSettings';
 import { spacingScale } from '../../theme';
-
-const COUNT_NAMES = ['caseCount', 'eventCount', 'attachmentCount'];
 
 /** What the verified backup holds, beside what it would replace. */
 export function ReviewStep({ restore: { backup, current }, onRestore }) {
@@ -93,12 +91,8 @@ function CountColumn({ title, tone, counts }) {
         {title}
       </AppText>
       {counts ? (
-        COUNT_NAMES.map(name => (
-          <PropertyRow
-            key={name}
-            label={t(`common.countLabel.${name}`)}
-            value={groupDigits(counts[name])}
-          />
+        listRecordCounts(t, counts).map(item => (
+          <PropertyRow key={item.label} {...item} />
         ))
       ) : (
         <CaptionText>{t('restore.unreadable')}</CaptionText>

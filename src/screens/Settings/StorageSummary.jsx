@@ -4,13 +4,11 @@ import { AppText, CaptionText } from '../../components/AppText';
 import { IconLabel } from '../../components/IconLabel';
 import { IconRow } from '../../components/IconRow';
 import { InlineRow } from '../../components/InlineRow';
+import { listRecordCounts } from '../../components/record/listRecordCounts';
 import { RowGroup } from '../../components/RowGroup';
-import { groupDigits } from '../../domain/numberText';
 import { useStatistics } from '../../hooks/useCases';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacingScale } from '../../theme';
-
-const COUNT_NAMES = ['caseCount', 'eventCount', 'attachmentCount'];
 
 export function StorageSummary() {
   const { t } = useTranslation();
@@ -30,16 +28,12 @@ export function StorageSummary() {
         </IconLabel>
       ) : (
         <InlineRow isSpread style={styles.figures}>
-          {COUNT_NAMES.map(name => (
-            <Statistic
-              key={name}
-              label={t(`common.countLabel.${name}`)}
-              text={statistics && groupDigits(statistics[name])}
-            />
+          {listRecordCounts(t, statistics).map(item => (
+            <Statistic key={item.label} {...item} />
           ))}
           <Statistic
             label={t('settings.used')}
-            text={
+            value={
               statistics &&
               formatFileSize(
                 statistics.databaseBytes + statistics.attachmentBytes,
@@ -52,10 +46,10 @@ export function StorageSummary() {
   );
 }
 
-function Statistic({ label, text = '–' }) {
+function Statistic({ label, value = '–' }) {
   return (
     <View accessible>
-      <AppText variant="heading">{text}</AppText>
+      <AppText variant="heading">{value}</AppText>
       <CaptionText>{label}</CaptionText>
     </View>
   );
