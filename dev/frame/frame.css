@@ -25,8 +25,9 @@
     inset: -9px;
     border: 9px solid #07080b;
     border-radius: 58px;
-    outline: 2px solid light-dark(#8d94a3, #565d6c);
-    box-shadow: 0 28px 64px rgb(15 17 21 / 30%);
+    box-shadow:
+      0 0 0 2px light-dark(#8d94a3, #565d6c),
+      0 28px 64px rgb(15 17 21 / 30%);
     pointer-events: none;
   }
 }
