@@ -25,9 +25,8 @@
     inset: -9px;
     border: 9px solid #07080b;
     border-radius: 58px;
-    box-shadow:
-      0 0 0 2px light-dark(#8d94a3, #565d6c),
-      0 28px 64px rgb(15 17 21 / 30%);
+    outline: 2px solid light-dark(#8d94a3, #565d6c);
+    box-shadow: 0 28px 64px rgb(15 17 21 / 30%);
     pointer-events: none;
   }
 }
