@@ -66,7 +66,7 @@ export const restore = {
   open: 'バックアップを開く',
   checking: 'バックアップを検証しています',
   restoring: '復元しています',
-  verified: 'バックアップに問題はありません',
+  verified: '正常なバックアップです',
   createdAt: '{{dateTime}} 作成',
   inBackup: 'バックアップ',
   onDevice: 'この端末',
@@ -81,7 +81,7 @@ export const restore = {
   confirmMessage: 'バックアップの内容に置き換わります。元には戻せません。',
   replace: '置き換えて復元',
   commitFailed: '復元できませんでした。データは変更されていません',
-  done: 'バックアップから復元しました',
+  done: '復元しました',
 };
 
 export const databaseError = {
