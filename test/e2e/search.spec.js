@@ -3,7 +3,6 @@ import { test } from './support/fixtures';
 
 test('keeps the search focus while a scrolled list returns to its top', async ({
   app,
-  page,
 }) => {
   const searchInput = app.getControl('searchbox', 'caseList.search');
   await app.openDataSet('medium');
