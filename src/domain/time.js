@@ -11,6 +11,10 @@ export function getCurrentInstant(clock) {
   return { epochMs, utcOffsetMinutes: clock.getUtcOffsetMinutes(epochMs) };
 }
 
+export function isInDeviceZone({ epochMs, utcOffsetMinutes }, clock) {
+  return clock.getUtcOffsetMinutes(epochMs) === utcOffsetMinutes;
+}
+
 export function truncateToMinute(epochMs) {
   return Math.floor(epochMs / MINUTE_MS) * MINUTE_MS;
 }
@@ -57,7 +61,7 @@ export function setWallClock(instant, changes, clock) {
   const wallClockMs = moment.utc(`${date}T${time}`).valueOf();
   const getEpochMs = offsetMinutes => wallClockMs - offsetMinutes * MINUTE_MS;
   const { utcOffsetMinutes } = instant;
-  if (clock.getUtcOffsetMinutes(instant.epochMs) !== utcOffsetMinutes) {
+  if (!isInDeviceZone(instant, clock)) {
     return { epochMs: getEpochMs(utcOffsetMinutes), utcOffsetMinutes };
   }
   // The two offsets differ only for a time that daylight saving skips. The

@@ -1,6 +1,10 @@
 import { getFileExtension, getFileKind } from '../domain/fileTypes';
 import { groupDigits } from '../domain/numberText';
-import { formatInOffset, formatUtcOffset } from '../domain/time';
+import {
+  formatInOffset,
+  formatUtcOffset,
+  isInDeviceZone,
+} from '../domain/time';
 import { getContentType } from '../domain/eventTypes';
 import { getTranslator } from '.';
 
@@ -34,7 +38,7 @@ export function createFormatter(language, clock) {
     utcOffsetMinutes = clock.getUtcOffsetMinutes(epochMs),
   ) {
     const text = formatInOffset(epochMs, utcOffsetMinutes, patterns.dateTime);
-    return utcOffsetMinutes === clock.getUtcOffsetMinutes(epochMs)
+    return isInDeviceZone({ epochMs, utcOffsetMinutes }, clock)
       ? text
       : `${text} (${formatUtcOffset(utcOffsetMinutes)})`;
   }

@@ -3,7 +3,12 @@ import { ColumnPair } from '../../components/ColumnPair';
 import { InputFrame } from '../../components/form/InputFrame';
 import { PickerInput } from '../../components/form/PickerInput';
 import { useNonTextField } from '../../components/form/useNonTextField';
-import { formatUtcOffset, getWallClock, setWallClock } from '../../domain/time';
+import {
+  formatUtcOffset,
+  getWallClock,
+  isInDeviceZone,
+  setWallClock,
+} from '../../domain/time';
 import { useFormatter } from '../../hooks/useFormatter';
 import { usePlatform } from '../../hooks/usePlatform';
 
@@ -18,8 +23,6 @@ export function OccurredAtField({ control }) {
     frameProps,
   } = useNonTextField({ control, name: 'occurredAt' });
   const wallClock = getWallClock(instant);
-  const isInDeviceZone =
-    clock.getUtcOffsetMinutes(instant.epochMs) === instant.utcOffsetMinutes;
 
   function renderPicker(mode, text) {
     const label = t(`eventForm.${mode}`);
@@ -44,7 +47,7 @@ export function OccurredAtField({ control }) {
       {...frameProps}
       errorCode={errorCode}
       hint={
-        !isInDeviceZone &&
+        !isInDeviceZone(instant, clock) &&
         t('eventForm.otherZone', {
           offset: formatUtcOffset(instant.utcOffsetMinutes),
         })
