@@ -7,7 +7,8 @@ import { useOpenSheet } from '../sheets/SheetHost';
 /**
  * Returns a function that resolves to whether the caller may go on without the
  * case's event draft. If there is a draft, it asks, and resumes the draft on
- * request. `textKey` names the title and hint of the other choice.
+ * request. `textKey` names the title and hint of the other choice, which runs
+ * `onContinue`.
  */
 export function useConfirmDraftLoss(caseId) {
   const { t } = useTranslation();
@@ -15,7 +16,7 @@ export function useConfirmDraftLoss(caseId) {
   const openSheet = useOpenSheet();
   const loadDraft = useLoadDraft(caseId, 'event');
 
-  return async function confirmDraftLoss(textKey) {
+  return async function confirmDraftLoss(textKey, onContinue) {
     if (!(await loadDraft())) {
       return true;
     }
@@ -41,6 +42,8 @@ export function useConfirmDraftLoss(caseId) {
     });
     if (choice === 'resume') {
       navigation.navigate('EventForm', { caseId });
+    } else if (choice === 'continue') {
+      await onContinue?.();
     }
     return choice === 'continue';
   };

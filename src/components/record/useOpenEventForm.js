@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDiscardDraft, useLoadDraft } from '../../hooks/useDrafts';
+import { useDiscardDraft } from '../../hooks/useDrafts';
 import { useUserAction } from '../feedback/useUserAction';
 import { useConfirmDraftLoss } from './useConfirmDraftLoss';
 
@@ -9,16 +9,12 @@ export function useOpenEventForm(caseId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmDraftLoss = useConfirmDraftLoss(caseId);
-  const loadDraft = useLoadDraft(caseId, 'event');
-  const discardDraft = useDiscardDraft();
+  const deletion = useDiscardDraft();
+  const discardDraft = () => deletion.mutateAsync({ caseId, kind: 'event' });
 
   return useUserAction(t('common.actionFailed'), async correctsEventId => {
-    if (!(await confirmDraftLoss('draft.startNew'))) {
-      return;
+    if (await confirmDraftLoss('draft.startNew', discardDraft)) {
+      navigation.navigate('EventForm', { caseId, correctsEventId });
     }
-    if (await loadDraft()) {
-      await discardDraft.mutateAsync({ caseId, kind: 'event' });
-    }
-    navigation.navigate('EventForm', { caseId, correctsEventId });
   });
 }

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 import { ButtonPair } from '../../components/ButtonPair';
 import { useUserAction } from '../../components/feedback/useUserAction';
 import { IconRow } from '../../components/IconRow';
-import { useConfirmDraftLoss } from '../../components/record/useConfirmDraftLoss';
 import { ConfirmDeletionSheet } from '../../components/sheets/ConfirmSheet';
 import { useOpenSheet } from '../../components/sheets/SheetHost';
 import { Surface } from '../../components/Surface';
 import { useDiscardDraft, useDrafts } from '../../hooks/useDrafts';
 import { useFormatter } from '../../hooks/useFormatter';
 import { spacingScale } from '../../theme';
+import { useOpenAgreementForm } from './useOpenAgreementForm';
 
 export function DraftNotices({ caseId }) {
   const { data: drafts = {} } = useDrafts(caseId);
@@ -27,14 +27,14 @@ function DraftNotice({ caseId, kind, draft }) {
   const navigation = useNavigation();
   const openSheet = useOpenSheet();
   const { formatDateTime } = useFormatter();
-  const confirmDraftLoss = useConfirmDraftLoss(caseId);
+  const openAgreementForm = useOpenAgreementForm(caseId);
   const deletion = useDiscardDraft();
 
   const resumeDraft = useUserAction(t('common.actionFailed'), async () => {
     if (kind === 'event') {
       navigation.navigate('EventForm', { caseId });
-    } else if (await confirmDraftLoss('draft.continueWithout')) {
-      navigation.navigate('AgreementForm', { caseId });
+    } else {
+      await openAgreementForm();
     }
   });
 

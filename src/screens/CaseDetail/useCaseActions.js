@@ -21,6 +21,7 @@ import { useLanguage } from '../../hooks/useFormatter';
 import { STATUS_ICONS } from '../../theme/recordIcons';
 import { AudienceSheet } from './AudienceSheet';
 import { BlockedActionSheet } from './BlockedActionSheet';
+import { useOpenAgreementForm } from './useOpenAgreementForm';
 
 /** Returns `startAction(action)`, which runs it or lists why it is blocked. */
 export function useCaseActions(caseRecord) {
@@ -31,17 +32,12 @@ export function useCaseActions(caseRecord) {
   const openSheet = useOpenSheet();
   const openCase = useOpenCase();
   const openEventForm = useOpenEventForm(caseId);
+  const openAgreementForm = useOpenAgreementForm(caseId);
   const confirmDraftLoss = useConfirmDraftLoss(caseId);
   const requestReason = useTextInputSheet(endCaseSchema, { reason: '' });
   const ending = useEndCase();
   const renegotiation = useRenegotiateCase();
   const deletion = useDeleteCase();
-
-  async function markAgreed() {
-    if (await confirmDraftLoss('draft.continueWithout')) {
-      navigation.navigate('AgreementForm', { caseId });
-    }
-  }
 
   async function endCase(action) {
     if (!(await confirmDraftLoss('draft.continueWithout'))) {
@@ -98,7 +94,7 @@ export function useCaseActions(caseRecord) {
   const handlers = {
     addEvent: () => openEventForm(),
     edit: () => navigation.navigate('EditCase', { caseId }),
-    markAgreed,
+    markAgreed: openAgreementForm,
     close: endCase,
     cancel: endCase,
     withdraw: endCase,
