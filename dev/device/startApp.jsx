@@ -4,6 +4,7 @@ import { deleteUrlParameter, getUrlParameter } from '../urlParameters';
 import { getFirstVisitDataSet, resetData } from './dataSets';
 import { DeviceScreen } from './DeviceScreen';
 import { installAppearanceOverride } from './installAppearanceOverride';
+import { installDialogAccessibility } from './installDialogAccessibility';
 import { PreviewNotice } from './PreviewNotice';
 import './device.css';
 
@@ -19,6 +20,7 @@ function claimStorage(onOwnershipLost) {
 
 export async function startApp(root) {
   installAppearanceOverride();
+  installDialogAccessibility();
   const platform = createBrowserPlatform();
   let isStorageOwner = true;
   claimStorage(() => {

@@ -16,7 +16,6 @@ import Modal from 'react-native-modal';
 import { useIsMotionReduced, useThemeColors } from '../../theme';
 import { useDoubleTapBlock } from '../useDoubleTapBlock';
 import { SheetContainer } from './SheetContainer';
-import { SHEET_TITLE_ID } from './SheetLayout';
 
 const SLIDE_ANIMATION = {
   animationInTiming: 260,
@@ -100,7 +99,6 @@ export function SheetHost({ children }) {
       <Modal
         {...(isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION)}
         {...dismissalProps}
-        aria-labelledby={SHEET_TITLE_ID}
         isVisible={isVisible}
         onBackButtonPress={() => closeSheet()}
         customBackdrop={<Backdrop onPress={() => !isBlocked && closeSheet()} />}

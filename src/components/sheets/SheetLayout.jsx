@@ -7,8 +7,6 @@ import { IconTile } from '../IconTile';
 
 const MIN_HEIGHT_FOR_ICON = 640;
 
-export const SHEET_TITLE_ID = 'sheet-title';
-
 /** Scrolling content above fixed `primary` and `secondary` buttons. */
 export function SheetLayout({
   icon,
@@ -24,7 +22,6 @@ export function SheetLayout({
   return (
     <>
       <FieldScrollView
-        tabIndex={0}
         alwaysBounceVertical={false}
         contentStyle={styles.content}
       >
@@ -32,7 +29,7 @@ export function SheetLayout({
           <IconTile icon={icon} tone={tone} variant="large" />
         )}
         <View style={styles.heading}>
-          <AppText id={SHEET_TITLE_ID} role="heading" variant="title">
+          <AppText role="heading" variant="title">
             {title}
           </AppText>
           {message && <AppText color="textBody">{message}</AppText>}

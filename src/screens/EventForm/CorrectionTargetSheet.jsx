@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { SHEET_TITLE_ID } from '../../components/sheets/SheetLayout';
 import { spacingScale } from '../../theme';
 import { EntryRow } from './EntryRow';
 
@@ -10,12 +9,7 @@ export function CorrectionTargetSheet({ entries, onClose }) {
   const { t } = useTranslation();
   return (
     <>
-      <AppText
-        id={SHEET_TITLE_ID}
-        role="heading"
-        variant="title"
-        style={styles.title}
-      >
+      <AppText role="heading" variant="title" style={styles.title}>
         {t('eventForm.chooseTarget')}
       </AppText>
       {/* Unlike FlashList, FlatList takes the height of a few rows. */}
