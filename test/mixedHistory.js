@@ -1,6 +1,5 @@
-import { importAttachment } from '../src/services/attachments';
 import { addTestCorrection, addTestEvent, buildTokyoInstant } from './builders';
-import { createPickedFile } from './platform/createTestPlatform';
+import { importTestFile } from './importTestFile';
 
 /** Internal checks, a reply corrected twice, and a back-dated reply. */
 export async function addMixedHistory(dataStore, caseId) {
@@ -12,12 +11,9 @@ export async function addMixedHistory(dataStore, caseId) {
       ...overrides,
     });
 
-  const pickedFile = createPickedFile(dataStore.platform, {
-    name: '原価計算.xlsx',
-  });
   await addEntry('internalCheck', '2026-10-05', '124', {
     body: '下限124円',
-    attachments: [await importAttachment(dataStore, pickedFile)],
+    attachments: [await importTestFile(dataStore, { name: '原価計算.xlsx' })],
   });
   await addEntry('offer', '2026-10-07', '135');
   const replyId = await addEntry('reply', '2026-11-10', '1220');

@@ -8,6 +8,7 @@ import {
   createTestCase,
   readCaseDetail,
 } from '../../test/builders';
+import { importTestFile } from '../../test/importTestFile';
 import {
   createPickedFile,
   createTestPlatform,
@@ -29,7 +30,7 @@ beforeEach(async () => {
 });
 
 function importFile(options) {
-  return importAttachment(dataStore, createPickedFile(platform, options));
+  return importTestFile(dataStore, options);
 }
 
 async function readAttachments(store = dataStore) {

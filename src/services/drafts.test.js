@@ -4,12 +4,9 @@ import {
   createTestCase,
   readCaseDetail,
 } from '../../test/builders';
-import {
-  createPickedFile,
-  createTestPlatform,
-} from '../../test/platform/createTestPlatform';
+import { importTestFile } from '../../test/importTestFile';
+import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import { getDrafts } from '../storage/draftRepository';
-import { importAttachment } from './attachments';
 import { endCase } from './cases';
 import { discardDraft, saveDraft } from './drafts';
 import { openDataStore } from './openDataStore';
@@ -151,7 +148,7 @@ describe('the file of a draft attachment', () => {
   }
 
   beforeEach(async () => {
-    attachment = await importAttachment(dataStore, createPickedFile(platform));
+    attachment = await importTestFile(dataStore);
     const failedAttachment = { localPath: null, errorCode: 'copyFailed' };
     await saveEventDraft({ attachments: [failedAttachment, attachment] });
   });

@@ -7,6 +7,7 @@ import {
   confirmTestAgreement,
   createTestCase,
 } from '../../test/builders';
+import { importTestFile } from '../../test/importTestFile';
 import {
   createPickedFile,
   createTestPlatform,
@@ -163,8 +164,7 @@ describe('events', () => {
   });
 
   it('lists superseded attachments in their own column', async () => {
-    const importFile = name =>
-      importAttachment(dataStore, createPickedFile(platform, { name }));
+    const importFile = name => importTestFile(dataStore, { name });
     const wrongFile = await importFile('wrong.pdf');
     const eventId = await addTestEvent(dataStore, caseId, {
       attachments: [wrongFile],

@@ -4,11 +4,8 @@ import {
   buildTokyoInstant,
   createTestCase,
 } from '../../test/builders';
-import {
-  createPickedFile,
-  createTestPlatform,
-} from '../../test/platform/createTestPlatform';
-import { importAttachment } from '../services/attachments';
+import { importTestFile } from '../../test/importTestFile';
+import { createTestPlatform } from '../../test/platform/createTestPlatform';
 import { openDataStore } from '../services/openDataStore';
 import { searchEvents } from './eventSearchRepository';
 
@@ -26,10 +23,7 @@ beforeEach(async () => {
       partnerName: '青葉精機',
     })
   ).id;
-  attachment = await importAttachment(
-    dataStore,
-    createPickedFile(platform, { name: '原価計算.xlsx' }),
-  );
+  attachment = await importTestFile(dataStore, { name: '原価計算.xlsx' });
   eventId = await addTestEvent(dataStore, caseId, {
     body: '鋼材が5%上昇。ＳＵＳ３０４',
     occurredAt: buildTokyoInstant('2026-10-07T10:00'),

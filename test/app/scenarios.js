@@ -1,4 +1,3 @@
-import { importAttachment } from '../../src/services/attachments';
 import { endCase } from '../../src/services/cases';
 import {
   addTestEvent,
@@ -6,7 +5,7 @@ import {
   confirmTestAgreement,
   createTestCase,
 } from '../builders';
-import { createPickedFile } from '../platform/createTestPlatform';
+import { importTestFile } from '../importTestFile';
 import { createTestDataStore, renderApp } from '../renderApp';
 import { openCase, pressControl } from './userActions';
 
@@ -30,19 +29,14 @@ export async function renderCaseDetail(populate, caseFields) {
   return context;
 }
 
-export function importTestFile(dataStore, name) {
-  return importAttachment(
-    dataStore,
-    createPickedFile(dataStore.platform, { name }),
-  );
-}
-
 export function addOffer(dataStore, caseId) {
   return addTestEvent(dataStore, caseId, { amount: '100000' });
 }
 
 export async function addOfferWithFile(dataStore, caseId) {
-  const attachments = [await importTestFile(dataStore, 'quotation.pdf')];
+  const attachments = [
+    await importTestFile(dataStore, { name: 'quotation.pdf' }),
+  ];
   return addTestEvent(dataStore, caseId, { amount: '100000', attachments });
 }
 

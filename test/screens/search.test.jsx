@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addAgreement, importTestFile, renderCaseList } from '../app/scenarios';
+import { addAgreement, renderCaseList } from '../app/scenarios';
 import { listCaseNumbers, listEventNumbers } from '../app/screenContent';
 import {
   enterText,
@@ -11,6 +11,7 @@ import {
   searchCases,
 } from '../app/userActions';
 import { addTestCorrection, addTestEvent, createTestCase } from '../builders';
+import { importTestFile } from '../importTestFile';
 import { advanceTime, waitUntilIdle } from '../renderApp';
 
 describe('searching cases', () => {
@@ -96,7 +97,7 @@ describe('searching inside events', () => {
     const context = await renderCaseList(async (dataStore, caseId) => {
       const eventId = await addTestEvent(dataStore, caseId, {
         body: '運賃の件',
-        attachments: [await importTestFile(dataStore, '見積書.pdf')],
+        attachments: [await importTestFile(dataStore, { name: '見積書.pdf' })],
       });
       await addTestCorrection(dataStore, caseId, eventId, {
         body: 'お世話になります。\n鋼材の値上がり分です。',

@@ -4,11 +4,8 @@ import {
   confirmTestAgreement,
   createTestCase,
 } from '../../../test/builders';
-import {
-  createPickedFile,
-  createTestPlatform,
-} from '../../../test/platform/createTestPlatform';
-import { importAttachment } from '../../services/attachments';
+import { importTestFile } from '../../../test/importTestFile';
+import { createTestPlatform } from '../../../test/platform/createTestPlatform';
 import { openDataStore } from '../../services/openDataStore';
 import { insertRow, replaceRow } from '../sql';
 
@@ -32,9 +29,7 @@ beforeEach(async () => {
   database = dataStore.database;
   caseId = (await createTestCase(dataStore)).id;
   eventId = await addTestEvent(dataStore, caseId, {
-    attachments: [
-      await importAttachment(dataStore, createPickedFile(platform)),
-    ],
+    attachments: [await importTestFile(dataStore)],
   });
 });
 
